@@ -1,1 +1,1 @@
-export {};
+export { STRICTNESS_LEVELS, adviceFor, strictnessRank } from "./strictness.js";
