@@ -4,6 +4,7 @@ import express from "express";
 import { answerErrors, refuseUnknownPath } from "./middleware/answerErrors.js";
 import { logRequests } from "./middleware/logRequests.js";
 import { securityHeaders, serveWebApp } from "./middleware/webApp.js";
+import { authRoutes } from "./routes/auth.routes.js";
 import { healthRoutes } from "./routes/health.routes.js";
 
 /** Builds the Express app from what `openContext` gives. Each route declares its own rate limit. */
@@ -19,6 +20,7 @@ export function createApp(context) {
   app.use(express.json({ limit: "16kb" }));
 
   app.use(healthRoutes(context));
+  app.use(authRoutes(context));
 
   app.use(serveWebApp(settings.webDir));
   app.use(refuseUnknownPath);

@@ -7,3 +7,5 @@ export * from "./recipes/lines/index.js";
 export * from "./recipes/catalog/index.js";
 export * from "./recipes/guidance/index.js";
 export * from "./recipes/finding/index.js";
+export * from "./account/index.js";
+export * from "./products/index.js";

@@ -15,3 +15,15 @@ export function checkInput(...chains) {
     next();
   };
 }
+
+/** Holds a chain's field to one of core's zod schemas; `messages` words the schema's codes. */
+export function bySchema(chain, schema, messages) {
+  return chain
+    .custom((value) => schema.safeParse(value).success)
+    .withMessage((value) => {
+      const code = schema.safeParse(value).error.issues[0].message;
+      return { code, message: messages[code] };
+    })
+    .bail()
+    .customSanitizer((value) => schema.parse(value));
+}

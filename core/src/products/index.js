@@ -1,0 +1,2 @@
+export * from "./barcodes.js";
+export * from "./lookupInput.js";
