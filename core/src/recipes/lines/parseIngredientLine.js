@@ -1,0 +1,107 @@
+import words from "../../../data/lines/words.json" with { type: "json" };
+import { pantryKeyOf } from "../../foods/readFoodName.js";
+import { plainWord } from "./leadingPhrase.js";
+import { NO_AMOUNT, readAmount, tidySpaces, withAside } from "./parseAmount.js";
+import { splitName, trimMarks } from "./splitName.js";
+import { findUnit } from "./units.js";
+
+const MAX_LINE_LENGTH = 1000;
+const BULLET = /^(?:[-–—*•·+> \u2190-\u2bff\ud800-\udfff]|\ufe0f|\u200d)+/;
+// Only where it speaks of the whole line: not "sifting is optional" or "plus optional extra".
+const OPTIONAL = /(^|[(,;–—-] ?)optional\b:? ?|(\b(?:is|are|not))? optional$/gi;
+const DIGIT = /^[x×]?[\d¼-¾⅐-⅞]/;
+
+/** "Juice of 2 lemons" is two lemons. */
+function readPartOf(text) {
+  const parts = text.split(" ");
+  const link = parts.findIndex(
+    (word, at) =>
+      ["of", "from"].includes(word) && words.parts.includes(plainWord(parts[at - 1] ?? "")),
+  );
+  const read = link > 0 && readAmount(parts.slice(link + 1).join(" "));
+  return read ? { ...read, sizes: [parts.slice(0, link).join(" "), ...read.sizes] } : null;
+}
+
+/** The name comes first: "Flour: 200 g", "milk (1 cup)", "eggs x2". */
+function readAmountAfterName(text) {
+  const parts = text.split(" ");
+  const at = parts.findIndex((word) => DIGIT.test(word.replace("(", "")));
+  if (at < 1) return null;
+  const name = parts.slice(0, at).join(" ");
+  const read = readAmount(
+    parts
+      .slice(at)
+      .join(" ")
+      .replace(/^\(?[x×]?/, ""),
+  );
+  if (
+    !read ||
+    findUnit(read.amount.unit)?.kind === "length" ||
+    /\b(?:or|plus|with|in|into|from|of|per)\b/.test(name)
+  )
+    return null;
+  const isMarked = /(?:[:=,–—-]| [x×])$/.test(name) || /^[x×(]/.test(parts[at]);
+  if (!read.amount.unit && !(isMarked && ["", ")"].includes(read.rest))) return null;
+  return { ...read, rest: `${name.replace(/ [x×=]$/, "")}, ${read.rest}` };
+}
+
+/** "3 garlic cloves" counts cloves of garlic, but in "4 cloves" they are the food. */
+function settleUnit(amount, name, text) {
+  const parts = name.split(" ");
+  const trailing = findUnit(parts[parts.length - 1]);
+  if (!amount.unit && trailing?.follows?.includes(plainWord(parts[parts.length - 2] ?? ""))) {
+    const leftover = amount.quantity ? "" : parts[parts.length - 1];
+    return { ...amount, unit: trailing.id, name: parts.slice(0, -1).join(" "), leftover };
+  }
+  if (name || findUnit(amount.unit)?.kind !== "piece") return { ...amount, name };
+  const written = text.split(/[^a-z]+/i).find((word) => findUnit(word)?.id === amount.unit);
+  return { ...amount, unit: null, name: written ?? amount.unit };
+}
+
+/** "1 cup raspberries 250 mL" means "(250 mL)". */
+function bracketLastMeasure({ amount, rest }) {
+  return rest.replace(/ [\d.]+ ?(?:ml|l|g|kg)$/i, (measure) =>
+    amount.unit && !/\b(?:or|plus|and|with|in)\b/.test(rest) ? ` (${measure})` : measure,
+  );
+}
+
+function readLine(line) {
+  let optional = false;
+  const text = line
+    .replace(BULLET, "")
+    .replace(OPTIONAL, (written, before = "", negated) => {
+      optional ||= !negated;
+      return negated ? written : before;
+    })
+    .replace(/^\(\) ?/, "");
+  const read = readAmount(text) ?? readPartOf(text) ?? readAmountAfterName(text);
+  let amount = read?.amount ?? NO_AMOUNT;
+  const soldPrepared = findUnit(amount.unit)?.kind === "container";
+  const { name, notes, asides } = splitName(read ? bracketLastMeasure(read) : text, {
+    soldPrepared,
+  });
+  for (const aside of asides) {
+    const fuller = amount.quantity && withAside(amount, aside);
+    if (fuller) amount = fuller;
+    else notes.push(aside);
+  }
+  const { leftover = "", ...settled } = settleUnit(amount, name, text);
+  const note = [read?.sizes.join(" ") ?? "", leftover, ...notes]
+    .map(trimMarks)
+    .filter(Boolean)
+    .join(", ");
+  return { ...settled, name: settled.name || note, note: (settled.name && note) || null, optional };
+}
+
+/**
+ * Reads a line as people write it. Words that are neither amount nor name go to the note.
+ * A line too long to be one ingredient is kept whole as its name.
+ */
+export function parseIngredientLine(line) {
+  const text = tidySpaces(line);
+  const read =
+    text.length > MAX_LINE_LENGTH
+      ? { ...NO_AMOUNT, name: text, note: null, optional: false }
+      : readLine(text);
+  return { ...read, pantryKey: pantryKeyOf(read.name), text };
+}
