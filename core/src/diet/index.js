@@ -1,1 +1,2 @@
 export { STRICTNESS_LEVELS, adviceFor, strictnessRank } from "./strictness.js";
+export { adviseIngredient, adviseLine } from "./advise.js";

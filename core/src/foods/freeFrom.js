@@ -1,0 +1,31 @@
+/**
+ * The form of a food that is sold as gluten-free or dairy-free. It keeps the original as `plain`.
+ * A claim that changes nothing, as in "gluten-free rice", gives the food itself.
+ */
+export function freeFromForm(food, { glutenFree, dairyFree }) {
+  const plain = food.plain ?? food;
+  const claims = {
+    glutenFree: Boolean(glutenFree || food.claims?.glutenFree) && plain.gluten !== "none",
+    dairyFree: Boolean(dairyFree || food.claims?.dairyFree) && plain.dairy !== "none_found",
+  };
+  if (!claims.glutenFree && !claims.dairyFree) return plain;
+
+  const prefix = `${claims.glutenFree ? "gluten-free " : ""}${claims.dairyFree ? "dairy-free " : ""}`;
+  return {
+    ...plain,
+    id: prefix.replaceAll(" ", "-") + plain.id,
+    name: prefix + plain.name,
+    names: [prefix + plain.name],
+    parent: plain.id,
+    plain,
+    claims,
+    ...(claims.glutenFree && {
+      gluten: "none",
+      reason: "This holds for a pack labelled gluten-free.",
+    }),
+    ...(claims.dairyFree && {
+      dairy: "none_found",
+      dairyReason: "This holds for a pack labelled dairy-free.",
+    }),
+  };
+}
