@@ -1,1 +1,5 @@
-export {};
+export { advisePantryItem } from "./advisePantryItem.js";
+export { commonPantryItems, searchPantry } from "./browse.js";
+export { pantryCovers } from "./matching.js";
+export { MAX_PANTRY_NAME, describePantryItem, pantryItemSchema } from "./pantryItem.js";
+export { MAX_PANTRY_PASTE, parsePantryEntry } from "./parsePantryEntry.js";

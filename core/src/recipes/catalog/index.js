@@ -1,1 +1,1 @@
-export {};
+export { catalogRecipes } from "./catalog.js";
