@@ -46,7 +46,7 @@ const hermesRules = {
 };
 
 export default defineConfig(
-  globalIgnores(["**/dist/", "**/.expo/", "mobile/android/", "mobile/ios/"]),
+  globalIgnores(["**/dist/", "**/.expo/", "mobile/android/", "mobile/ios/", "mobile/assets/"]),
   js.configs.recommended,
   {
     rules: {
@@ -64,6 +64,7 @@ export default defineConfig(
     // These parse every imported package, which is slow; the bundle exports catch the same faults.
     rules: {
       "import/namespace": "off",
+      "import/no-unresolved": ["error", { ignore: ["/assets/artwork/"] }],
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
     },

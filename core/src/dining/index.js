@@ -1,0 +1,1 @@
+export { menuRatingFor } from "./menuRatings.js";

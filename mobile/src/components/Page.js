@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { space, themedStyles } from "../theme/index.js";
+import { TopBar } from "./TopBar.js";
+import { useBottomSpace } from "./useBottomSpace.js";
+
+/**
+ * The frame of every screen: a bar, content that scrolls clear of the keyboard, a pinned banner and
+ * footer. A screen that gives guidance sets `showsDiet`; one with a `PageList` sets `holdsList`.
+ */
+export function Page({ title, showsDiet, actions, header, banner, footer, holdsList, children }) {
+  const styles = useStyles();
+  const clearance = { paddingBottom: useBottomSpace() };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {header ?? <TopBar title={title} showsDiet={showsDiet} actions={actions} />}
+      {banner}
+      {holdsList ? (
+        <View style={styles.body}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && clearance]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={[styles.footer, clearance]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  body: { flex: 1 },
+  content: { gap: space.md, padding: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.gap,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+}));

@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { TextInput, View } from "react-native";
+import { radius, space, textVariants, themedStyles, usePalette } from "../theme/index.js";
+import { Icon } from "./Icon.js";
+import { Stack } from "./Layout.js";
+import { Text } from "./Text.js";
+
+/** `lines` makes it a text area of that height. `accessory` sits inside the box, at its end. */
+export function TextField({ label, hideLabel, hint, error, icon, accessory, lines, ...input }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Stack gap="xs">
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon name={icon} tone="quiet" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          multiline={Boolean(lines)}
+          placeholderTextColor={palette.quiet}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            input.onBlur?.();
+          }}
+          style={[styles.input, lines && [styles.area, { minHeight: heightOf(lines) }]]}
+        />
+        {accessory}
+      </View>
+      {Boolean(error) && (
+        <Text role="alert" variant="label" tone="red">
+          {error}
+        </Text>
+      )}
+      {Boolean(hint) && !error && (
+        <Text variant="small" tone="quiet">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const heightOf = (lines) => lines * textVariants.reading.lineHeight + 2 * space.gap;
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingLeft: space.gap,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: palette.controlEdge,
+    backgroundColor: palette.card,
+  },
+  focused: { borderColor: palette.green, boxShadow: `0 0 0 1px ${palette.green}` },
+  invalid: { borderColor: palette.red, boxShadow: `0 0 0 1px ${palette.red}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: space.gap,
+    paddingRight: space.sm,
+    fontFamily: textVariants.reading.fontFamily,
+    fontSize: textVariants.reading.fontSize,
+    color: palette.text,
+    // The box draws the focus ring.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  area: { textAlignVertical: "top" },
+}));

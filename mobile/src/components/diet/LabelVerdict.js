@@ -1,0 +1,47 @@
+import { adviceFor, checkProduct, MAX_LABEL_LENGTH } from "@companion/core";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useProfile } from "../../state/profile.js";
+import { Stack } from "../Layout.js";
+import { Notice } from "../Notice.js";
+import { Text } from "../Text.js";
+import { DairyLine } from "./DairyLine.js";
+import { Disclaimer } from "./Disclaimer.js";
+import { LabelEvidence } from "./LabelEvidence.js";
+import { LevelAdvice } from "./LevelAdvice.js";
+import { ADVICE_LOOKS } from "./looks.js";
+import { VerdictCard } from "./VerdictCard.js";
+
+/** The whole answer on a product record or a pasted label. */
+export function LabelVerdict({ product }) {
+  const { t } = useTranslation();
+  const { strictness } = useProfile();
+  const reading = useMemo(() => checkProduct(product), [product]);
+  const advice = adviceFor(reading.evidence, strictness);
+  return (
+    <Stack>
+      <VerdictCard
+        look={ADVICE_LOOKS[advice]}
+        subject={product.name}
+        title={t(`diet.verdict.${reading.verdict}`)}
+      >
+        {reading.unknownBecause && (
+          <Text tone="quiet" centred>
+            {t(`diet.unknownBecause.${reading.unknownBecause}`, { limit: MAX_LABEL_LENGTH })}
+          </Text>
+        )}
+        <LevelAdvice advice={advice} />
+      </VerdictCard>
+      {reading.labelConflict && (
+        <Notice
+          icon="triangle-alert"
+          title={t("diet.labelConflict.title")}
+          text={t("diet.labelConflict.text")}
+        />
+      )}
+      <DairyLine dairy={reading.dairy} />
+      <LabelEvidence text={product.ingredientsText} reading={reading} />
+      <Disclaimer />
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import { useFonts } from "expo-font";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { startApp, useStartup } from "../../state/startup.js";
+import { fontFiles } from "../../theme/index.js";
+import { Button } from "../Button.js";
+import { EmptyNotice } from "../EmptyNotice.js";
+import { Spinner } from "../Spinner.js";
+
+/** Shows its children once the fonts and the user's data are loaded. */
+export function StartupGate({ children }) {
+  const { t } = useTranslation();
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  const { status } = useStartup();
+
+  useEffect(() => {
+    startApp();
+  }, []);
+
+  if (status === "loading" || !(hasFonts || fontError)) return <Spinner />;
+  if (status === "ready") return children;
+  return (
+    <EmptyNotice
+      icon="triangle-alert"
+      tone="amber"
+      title={t("common.startup.title")}
+      text={t(`common.startup.${status}`)}
+    >
+      <Button label={t("common.tryAgain")} onPress={startApp} />
+    </EmptyNotice>
+  );
+}

@@ -1,0 +1,4 @@
+import cooking from "./001-cooking.js";
+
+/** Applied in order; `PRAGMA user_version` counts those done. Never edit a released one. */
+export const migrations = [cooking];

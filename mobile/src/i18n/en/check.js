@@ -1,0 +1,23 @@
+export default {
+  title: "Check a product",
+  mode: "How to check",
+  modes: { search: "Search", label: "Paste a label" },
+  search: "Ingredient, product or barcode",
+  oftenAsked: "Try one",
+  examples: [
+    "soy sauce",
+    "oats",
+    "buckwheat",
+    "malt vinegar",
+    "stock cube",
+    "couscous",
+    "maltodextrin",
+    "ghee",
+  ],
+  didYouMean: "Did you mean",
+  label: {
+    field: "Label text",
+    hint: "Include any “Contains” or “May contain” lines. Reads English, French, German, Spanish and Italian, offline.",
+    clear: "Clear the label",
+  },
+};

@@ -1,0 +1,16 @@
+export default {
+  step: "Step {{step}} of {{steps}}",
+  welcome: "Gluten-Free Companion",
+  promise: "Cook, shop and eat out with guidance that fits how careful you need to be.",
+  beforeYouStart: "Before you start",
+  acknowledge: "I understand",
+  reasonQuestion: "What brings you here?",
+  levelQuestion: "How careful do you need to be?",
+  levelQuestion_caregiver: "How careful do they need to be?",
+  continue: "Continue",
+  dairyQuestion: "Do you avoid dairy too?",
+  dairyQuestion_caregiver: "Does the person you cook for avoid dairy too?",
+  recipesReady: "{{count}} recipes fit",
+  changeLater: "You can change the level and dairy setting at the top of any screen.",
+  finish: "Start cooking",
+};

@@ -1,0 +1,22 @@
+export default {
+  title: "Recipes",
+  mine: "My recipes",
+  count_one: "1 recipe",
+  count_other: "{{count}} recipes",
+  minutes: "{{minutes}} min",
+  hours: "{{hours}} h",
+  hoursAndMinutes: "{{hours}} h {{minutes}} min",
+  timeUnknown: "Time unknown",
+  dairyFreeVersion: "Dairy-free version",
+  difficulty: { easy: "Easy", medium: "Medium", hard: "Hard" },
+  meal: {
+    breakfast: "Breakfast",
+    lunch: "Lunch",
+    dinner: "Dinner",
+    soup: "Soup",
+    side: "Sides",
+    snack: "Snacks",
+    baking: "Baking",
+    dessert: "Dessert",
+  },
+};

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { HomeScreen } from "../screens/home/HomeScreen.js";
+import { FloatingTabBar } from "./FloatingTabBar.js";
+import { screenFor } from "./screenFor";
+
+const Tab = createBottomTabNavigator();
+const LATER_TABS = ["Recipes", "Check", "List", "EatOut"];
+
+const renderTabBar = (props) => <FloatingTabBar {...props} />;
+
+export function Tabs() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      {LATER_TABS.map((name) => (
+        <Tab.Screen key={name} name={name} getComponent={() => screenFor(name)} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import { adviseIngredient, suggestFoods, suggestSpellings } from "@companion/core";
+import { useTranslation } from "react-i18next";
+import { FoodAdvice } from "../../components/diet/FoodAdvice.js";
+import { useProfile } from "../../state/profile.js";
+import { NameChips } from "./NameChips.js";
+
+const MOST_SUGGESTIONS = 4;
+
+function namesLike(typed) {
+  const completions = suggestFoods(typed, MOST_SUGGESTIONS).map((suggestion) => suggestion.name);
+  return completions.length ? completions : suggestSpellings(typed, MOST_SUGGESTIONS);
+}
+
+/** The offline answer for exactly what was typed. A near miss is offered, never assumed. */
+export function IngredientAnswer({ name, onChoose }) {
+  const { t } = useTranslation();
+  const advice = adviseIngredient(name, useProfile());
+  return (
+    <>
+      {advice.evidence === "unrecognised" && (
+        <NameChips title={t("check.didYouMean")} names={namesLike(name)} onChoose={onChoose} />
+      )}
+      <FoodAdvice name={name} subject={name} advice={advice} />
+    </>
+  );
+}

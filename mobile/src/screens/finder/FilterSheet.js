@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { Section } from "../../components/Section.js";
+import { Sheet } from "../../components/Sheet.js";
+import { ChoiceChips } from "./ChoiceChips.js";
+import { NO_FILTERS } from "./filterChoices.js";
+
+// What the bar has no room for comes first.
+const GROUPS = ["sort", "meal", "saved", "time", "difficulty", "pantry"];
+
+export function FilterSheet({ choices, total, onChange, onClose }) {
+  const { t } = useTranslation();
+  const footer = (
+    <Row>
+      <Button kind="link" label={t("finder.reset")} onPress={() => onChange(NO_FILTERS)} />
+      <Stack fill>
+        <Button label={t("finder.show", { count: total })} onPress={onClose} />
+      </Stack>
+    </Row>
+  );
+  return (
+    <Sheet title={t("finder.filterAndSort")} footer={footer} onClose={onClose}>
+      {GROUPS.map((group) => (
+        <Section key={group} minor title={t(`finder.groups.${group}`)}>
+          <ChoiceChips wrap choices={choices[group]} onChange={onChange} />
+        </Section>
+      ))}
+    </Sheet>
+  );
+}

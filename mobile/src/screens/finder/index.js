@@ -1,0 +1,2 @@
+export { RecipesScreen } from "./RecipesScreen.js";
+export { WhatCanIMakeScreen } from "./WhatCanIMakeScreen.js";

@@ -1,0 +1,26 @@
+import { swapsFor } from "@companion/core";
+import { useTranslation } from "react-i18next";
+import { ADVICE_LOOKS } from "../../components/diet/looks.js";
+import { Notice } from "../../components/Notice.js";
+import { useProfile } from "../../state/profile.js";
+
+export function ConflictNotice({ name, advice }) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const level = t(`diet.levels.${profile.strictness}.name`);
+  const swap = swapsFor(name, profile).find((candidate) => candidate.name);
+  const reasons = advice.conflicts.map((concern) =>
+    concern === "gluten" ? advice.reason : advice.dairyReason,
+  );
+  return (
+    <Notice
+      {...ADVICE_LOOKS.avoid}
+      title={advice.conflicts
+        .map((concern) => t(`diet.conflict.${concern}`, { level }))
+        .join(" · ")}
+      text={[...reasons, swap && t("pantry.trySwap", { name: swap.name })]
+        .filter(Boolean)
+        .join(" ")}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { FOOD_CATEGORIES, searchPantry } from "@companion/core";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button.js";
+import { EmptyNotice } from "../../components/EmptyNotice.js";
+import { Stack } from "../../components/Layout.js";
+import { ListHeading } from "../../components/ListHeading.js";
+import { Page } from "../../components/Page.js";
+import { PageList } from "../../components/PageList.js";
+import { SearchField } from "../../components/SearchField.js";
+import { pantry } from "../../state/pantry.js";
+import { space } from "../../theme/index.js";
+import { PantryEntry } from "./PantryEntry.js";
+import { PantryRow } from "./PantryRow.js";
+
+const FITS_WITHOUT_SEARCH = 5;
+
+function withShelfHeadings(items) {
+  const sorted = [...items].sort((a, b) => a.name.localeCompare(b.name));
+  return FOOD_CATEGORIES.flatMap((category) => {
+    const shelf = sorted.filter((item) => (item.category ?? "other") === category);
+    return shelf.length ? [{ id: category, isHeading: true }, ...shelf] : [];
+  });
+}
+
+const renderRow = ({ item }) =>
+  item.isHeading ? <ShelfHeading category={item.id} /> : <PantryRow item={item} />;
+
+function ShelfHeading({ category }) {
+  const { t } = useTranslation();
+  return <ListHeading title={t(`pantry.categories.${category}`)} />;
+}
+
+export function PantryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const items = pantry.useItems();
+  const [search, setSearch] = useState("");
+  const rows = useMemo(() => withShelfHeadings(searchPantry(items, search)), [items, search]);
+  const emptyKind = items.length ? "noMatch" : "empty";
+  const head = (
+    <Stack gap="sm" style={styles.head}>
+      <PantryEntry />
+      {(items.length > FITS_WITHOUT_SEARCH || search !== "") && (
+        <SearchField label={t("pantry.search")} value={search} onChangeText={setSearch} />
+      )}
+    </Stack>
+  );
+  const footer = items.length > 0 && (
+    <Button
+      icon="cooking-pot"
+      label={t("finder.whatCanIMake")}
+      onPress={() => navigation.navigate("WhatCanIMake", undefined, { pop: true })}
+    />
+  );
+  return (
+    <Page title={t("pantry.title")} showsDiet holdsList footer={footer}>
+      <PageList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => (row.isHeading ? "heading" : "item")}
+        ListHeaderComponent={head}
+        ListEmptyComponent={
+          <EmptyNotice
+            icon="refrigerator"
+            title={t(`pantry.${emptyKind}.title`)}
+            text={t(`pantry.${emptyKind}.text`)}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ head: { paddingTop: space.md } });

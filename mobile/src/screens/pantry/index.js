@@ -1,0 +1,2 @@
+export { PantryItemScreen } from "./PantryItemScreen.js";
+export { PantryScreen } from "./PantryScreen.js";

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button.js";
+import { Notice } from "../../components/Notice.js";
+import { useProfile } from "../../state/profile.js";
+import { dairyFreeVersionOf } from "../../state/recipes.js";
+import { space } from "../../theme/index.js";
+
+const MOST_NAMES = 3;
+
+/** Says why an open recipe doesn't fit. It is pinned, so that it shows however far one has read. */
+export function FitBanner({ recipe, lines }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { strictness } = useProfile();
+  const blocking = lines.filter((line) => line.blocks.length > 0);
+  const concerns = [...new Set(blocking.flatMap((line) => line.blocks))];
+  const names = blocking.slice(0, MOST_NAMES).map((line) => line.ingredient.name);
+  const dairyFreeVersion = concerns.includes("dairy") && dairyFreeVersionOf(recipe);
+  return (
+    <View style={styles.frame}>
+      <Notice
+        role="alert"
+        tone="red"
+        icon="circle-x"
+        title={t(`recipe.misfit.${concerns.length === 1 ? concerns[0] : "both"}`, {
+          level: t(`diet.levels.${strictness}.name`),
+        })}
+        text={t("recipe.misfit.because", {
+          names: names.join(", "),
+          count: blocking.length - names.length,
+        })}
+      >
+        {dairyFreeVersion && (
+          <Button
+            label={t("recipe.misfit.openDairyFree")}
+            onPress={() => navigation.setParams({ recipeId: dairyFreeVersion.id })}
+          />
+        )}
+      </Notice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { paddingHorizontal: space.md, paddingTop: space.sm } });

@@ -1,0 +1,42 @@
+import { kitchenTips } from "@companion/core";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { ADVICE_LOOKS } from "../../components/diet/looks.js";
+import { Notice } from "../../components/Notice.js";
+import { Section } from "../../components/Section.js";
+import { useProfile } from "../../state/profile.js";
+
+/** What to watch for at the user's level: in the shop, then in the kitchen. */
+export const GlutenNotes = memo(function GlutenNotes({ recipe, lines }) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const noted = new Map(
+    lines
+      .filter(({ advice }) => advice.gluten !== "fine")
+      .map(({ ingredient, advice }) => [ingredient.name, advice]),
+  );
+  const tips = kitchenTips(recipe, profile);
+  return (
+    <Section
+      title={t("recipe.notes.title", { level: t(`diet.levels.${profile.strictness}.name`) })}
+    >
+      {noted.size === 0 && <Notice {...ADVICE_LOOKS.fine} text={t("recipe.notes.none")} />}
+      {[...noted].map(([name, { gluten, shownName, reason }]) => (
+        <Notice
+          key={name}
+          {...ADVICE_LOOKS[gluten]}
+          title={t(`recipe.notes.${gluten}`, { name, shownName })}
+          text={reason}
+        />
+      ))}
+      {tips.length > 0 && (
+        <Notice
+          tone="brown"
+          icon="lightbulb"
+          title={t("recipe.kitchenTips", { context: profile.reason })}
+          text={tips.map((tip) => tip.text).join("\n\n")}
+        />
+      )}
+    </Section>
+  );
+});

@@ -1,0 +1,2 @@
+export { ProfileScreen } from "./ProfileScreen.js";
+export { SettingsScreen } from "./SettingsScreen.js";

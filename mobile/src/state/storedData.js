@@ -1,0 +1,8 @@
+import { favourites } from "./favourites.js";
+import { pantry } from "./pantry.js";
+import { profileSetting } from "./profile.js";
+import { ownRecipes } from "./recipes.js";
+
+/** Everything that the user keeps on the device. */
+export const collections = { pantry, favourites, recipes: ownRecipes };
+export const settings = { profile: profileSetting };
