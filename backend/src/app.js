@@ -6,6 +6,7 @@ import { logRequests } from "./middleware/logRequests.js";
 import { securityHeaders, serveWebApp } from "./middleware/webApp.js";
 import { authRoutes } from "./routes/auth.routes.js";
 import { healthRoutes } from "./routes/health.routes.js";
+import { importRoutes } from "./routes/import.routes.js";
 
 /** Builds the Express app from what `openContext` gives. Each route declares its own rate limit. */
 export function createApp(context) {
@@ -21,6 +22,7 @@ export function createApp(context) {
 
   app.use(healthRoutes(context));
   app.use(authRoutes(context));
+  app.use(importRoutes(context));
 
   app.use(serveWebApp(settings.webDir));
   app.use(refuseUnknownPath);

@@ -1,19 +1,23 @@
 import { openDatabase } from "./config/database.js";
 import { openPasswords } from "./services/accounts/passwords.js";
 import { openTokens } from "./services/accounts/tokens.js";
+import { openImporter } from "./services/import/importer.js";
 
 /** Opens everything that lives as long as the server does; `close` releases it. */
 export async function openContext(settings, logger) {
   const db = await openDatabase(settings);
   const tokens = await openTokens(db, settings);
   const passwords = openPasswords();
+  const importer = await openImporter(db, settings, logger);
   return {
     settings,
     logger,
     db,
     tokens,
     passwords,
+    importer,
     async close() {
+      await importer.close();
       await passwords.close();
       await db.destroy();
     },

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { z } from "zod/v3";
+import { IMPORT_TIMEOUT_MS } from "../core.js";
 
 const BUILT_WEB_APP = path.resolve(import.meta.dirname, "../../../mobile/dist");
 
@@ -18,6 +19,15 @@ const origins = z
     "must list origins such as https://app.example.com, separated by commas",
   );
 
+const addressOrRange = z.string().ip().or(z.string().cidr());
+const addresses = z
+  .string()
+  .transform((list) => list.split(",").map((address) => address.trim()))
+  .refine(
+    (list) => list.every((address) => addressOrRange.safeParse(address).success),
+    "must list IP addresses or CIDR ranges, separated by commas",
+  );
+
 const environment = z.object({
   PORT: wholeNumber(0, 65535).default(4000),
   HOST: z.string().default("127.0.0.1"),
@@ -30,6 +40,7 @@ const environment = z.object({
   JWT_SECRET: z.string().min(32, "must have at least 32 characters").optional(),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
   CORS_ORIGINS: origins.optional(),
+  IMPORT_ALLOWED_ADDRESSES: addresses.optional(),
   RATE_LIMIT_SCALE: wholeNumber(1, 1_000_000).default(1),
   LOG_LEVEL: z
     .enum(["info", "warn", "error", "silent"], { message: "must be info, warn, error or silent" })
@@ -55,6 +66,8 @@ export function readSettings(env) {
     jwtSecret: data.JWT_SECRET,
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS ?? "*",
+    importAllowedAddresses: data.IMPORT_ALLOWED_ADDRESSES ?? [],
+    importTimeoutMs: IMPORT_TIMEOUT_MS,
     rateLimitScale: data.RATE_LIMIT_SCALE,
     logLevel: data.LOG_LEVEL,
   };

@@ -5,6 +5,7 @@ import { worstBy } from "./severity.js";
 import { wordsKey } from "./tokenize.js";
 
 const ANIMAL_CATEGORIES = ["meat", "seafood"];
+const PLAIN_CATEGORIES = ["produce", "spices", "oils"];
 
 /**
  * Reads terms that name one thing. `food` is null unless every word is accounted for; `evidence`
@@ -66,12 +67,19 @@ function combine(modifiers, foods) {
   const pieces = [...modifiers, ...foods];
   if (pieces.length === 1) return noun;
   if (noun.flavored && modifiers.length === 0) return { ...compound(pieces), parent: noun.id };
-  const isProduce = foods.every(({ category }) => category === "produce");
-  if (noun.flavored || foods.length === 1 || isProduce) return compound(pieces);
+  if (noun.flavored || areAlike(foods)) return compound(pieces);
   if (noun.gluten !== "contains") return null;
   // Whatever "garlic pretzels" are, they have wheat in them; their dairy is anyone's guess.
   const dish = compound(pieces);
   return dish.dairy === "none_found" ? { ...dish, dairy: "unknown", dairyReason: undefined } : dish;
+}
+
+// "Lemon basil" is only a plant, whereas "lemon chicken" is a dish that may be battered.
+function areAlike(foods) {
+  return (
+    foods.every(({ group }) => group === foods[0].group) ||
+    foods.every(({ category }) => PLAIN_CATEGORIES.includes(category))
+  );
 }
 
 function compound(pieces) {

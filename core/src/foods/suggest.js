@@ -63,8 +63,8 @@ function completions(key) {
   ];
 }
 
-// Swapped letters ("fluor") are the commonest slip, yet edit distance counts two.
-function typosBetween(typed, known) {
+/** Edit distance, discounted for swapped letters ("fluor"), which are the commonest slip. */
+export function typosBetween(typed, known) {
   const letters = (text) => [...text].sort().join("");
   return distance(typed, known) - (letters(typed) === letters(known) ? 1.5 : 0);
 }

@@ -25,26 +25,34 @@ export const vocabulary = once(() => {
 });
 
 /**
- * Reads a name's tokens as terms, `{ kind, food?, tokens }`, with kind "unknown" for the rest.
- * It works from the right, where English puts the noun: "brown rice noodles" are rice noodles,
- * not brown rice and noodles.
+ * Reads a name's tokens as terms, `{ kind, food?, tokens }`, leaving as few of kind "unknown" as
+ * it can. The longest phrase wins from the right, where English puts the noun: "brown rice
+ * noodles" are rice noodles, not brown rice and noodles.
  */
 export function readTerms(tokens) {
+  // The best reading of the first n tokens, as its last term and its count of unknown words.
+  const best = [{ unknowns: 0 }];
+  for (let end = 1; end <= tokens.length; end++) best.push(bestEnding(tokens, end, best));
   const terms = [];
-  let end = tokens.length;
-  while (end > 0) {
-    const term = lastTerm(tokens.slice(Math.max(0, end - LONGEST_PHRASE), end));
-    terms.push(term);
-    end -= term.tokens.length;
+  for (let end = tokens.length; end > 0; end -= best[end].size) {
+    terms.push({ ...best[end].meaning, tokens: tokens.slice(end - best[end].size, end) });
   }
   return terms.reverse();
 }
 
-function lastTerm(tokens) {
-  for (let from = 0; from < tokens.length; from++) {
-    const match = vocabulary().matchAt(tokens, from);
-    if (match?.to === tokens.length) return { ...match.value, tokens: tokens.slice(from) };
+function bestEnding(tokens, end, best) {
+  const window = tokens.slice(Math.max(0, end - LONGEST_PHRASE), end);
+  let ending = { meaning: { kind: "unknown" }, size: 1, unknowns: best[end - 1].unknowns + 1 };
+  for (let size = 1; size <= window.length; size++) {
+    const match = vocabulary().matchAt(window, window.length - size);
+    const meaning =
+      match?.to === window.length ? match.value : size === 1 && asAmount(tokens[end - 1]);
+    const { unknowns } = best[end - size];
+    if (meaning && unknowns <= ending.unknowns) ending = { meaning, size, unknowns };
   }
-  const last = tokens.slice(-1);
-  return { kind: AMOUNT.test(last[0].word) ? "descriptor" : "unknown", tokens: last };
+  return ending;
+}
+
+function asAmount({ word }) {
+  return AMOUNT.test(word) ? { kind: "descriptor" } : null;
 }

@@ -1,5 +1,7 @@
+import words from "../../data/pantry.json" with { type: "json" };
 import { adviseIngredient } from "../diet/advise.js";
 import { identifyFood, pantryKeyOf, readFoodName } from "../foods/readFoodName.js";
+import { tokenize } from "../foods/tokenize.js";
 import { parseIngredientLine } from "../recipes/lines/parseIngredientLine.js";
 import { MAX_PANTRY_NAME, describePantryItem } from "./pantryItem.js";
 
@@ -9,15 +11,12 @@ export const MAX_PANTRY_PASTE = 200;
 // A piece runs to the next separator, past those in brackets and decimal commas.
 const PIECE = /(?:\([^()]*\)|\d,\d|[^,;\t•])+/g;
 const LIST_MARK = /^\s*(?:\d+[.)]\s|(?:[-*]\s*)?\[[ xX]?\])/;
+const LAST_COMMA = /, (?:and|&) /gi;
 const AND = / (?:and|&) /i;
 
 const refusal = (error) => ({ items: [], duplicates: [], error });
 
-/** Drops "Fridge:" and "Spices: ", but not the food of "Rice: 2 kg". */
-function withoutHeading(line) {
-  const rest = line.slice(line.indexOf(":") + 1);
-  return namesSomething(rest) || !rest.trim() ? rest : line;
-}
+const isHeading = (text) => tokenize(text).every(({ word }) => words.headingWords.includes(word));
 
 function namesSomething(piece) {
   const { foods, unknownWords } = readFoodName(parseIngredientLine(piece).name);
@@ -28,7 +27,7 @@ function namesSomething(piece) {
 function piecesOf(line) {
   const pieces = [];
   let leading = "";
-  for (const piece of withoutHeading(line.replace(LIST_MARK, "")).match(PIECE) ?? []) {
+  for (const piece of line.replace(LAST_COMMA, ",").match(PIECE) ?? []) {
     if (namesSomething(piece)) pieces.push(pieces.length ? piece : leading + piece);
     else if (pieces.length) pieces[pieces.length - 1] += `, ${piece}`;
     else leading += `${piece} `;
@@ -53,6 +52,22 @@ function splitAtAnd(name) {
   return isList && names.every((each) => identifyFood(each)) ? names : [name];
 }
 
+const namesIn = (text) => piecesOf(text).map(nameIn).flatMap(splitAtAnd);
+
+/** What precedes a colon is a heading ("Fridge: eggs"), a food ("Rice: 2 kg") or a kind ("Flour: rye"). */
+function namesOnLine(written) {
+  const line = written.replace(LIST_MARK, "");
+  const colon = line.indexOf(":");
+  if (colon < 0) return namesIn(line);
+  const [label, rest] = [line.slice(0, colon), line.slice(colon + 1)];
+  if (!rest.trim() || isHeading(label)) return namesIn(rest);
+  if (!readFoodName(rest).foods.length) return namesIn(line);
+  return namesIn(rest).map((name) => {
+    const ofKind = `${name} ${label.trim().toLowerCase()}`;
+    return identifyFood(label) && identifyFood(ofKind) ? ofKind : name;
+  });
+}
+
 /**
  * Reads one typed item or a pasted list. `duplicates` names what the pantry or the list already
  * holds. With an `error` ("empty", "too_long" or "too_many") there are no items.
@@ -61,9 +76,8 @@ export function parsePantryEntry(text, pantry = []) {
   if (text.length > MAX_PANTRY_PASTE * MAX_PANTRY_NAME) return refusal("too_many");
   const found = text
     .split(/[\r\n]+/)
-    .flatMap(piecesOf)
-    .map(nameIn)
-    .flatMap(splitAtAnd)
+    .filter((line, _, lines) => lines.length === 1 || !isHeading(line))
+    .flatMap(namesOnLine)
     .map(describePantryItem)
     .filter((item) => item.pantryKey);
   if (!found.length) return refusal("empty");

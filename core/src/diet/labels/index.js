@@ -1,1 +1,1 @@
-export {};
+export { MAX_LABEL_LENGTH, checkProduct } from "./checkProduct.js";

@@ -1,1 +1,2 @@
-export {};
+export { convertRecipe } from "./convertRecipe.js";
+export { swapsFor } from "./swapsFor.js";

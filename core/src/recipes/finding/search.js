@@ -1,5 +1,5 @@
 import { tokenize } from "../../foods/tokenize.js";
-import { addAll, emptySet, intersect, unite } from "./bitset.js";
+import { addAll, countOf, emptySet, intersect, unite } from "./bitset.js";
 import { readingsOf } from "./readingsOf.js";
 
 /** A longer search finds nothing, at once. */
@@ -9,31 +9,47 @@ const LONGEST_NAME = 4;
 // Shorter beginnings would bring in recipes through synonyms that the user can't see.
 const SHORTEST_SYNONYM_PREFIX = 3;
 
-function textsUnder(terms, { key, plurals, prefix }, isUnfinished) {
+function listsUnder(terms, { key, plurals, prefix }, isUnfinished) {
   const keys = new Set([key]);
   if (isUnfinished) {
     plurals.forEach((plural) => keys.add(plural));
     terms.forEach((_, term) => term.startsWith(prefix) && keys.add(term));
   }
-  return [...keys].flatMap((term) => terms.get(term) ?? []);
+  return [...keys].map((term) => terms.get(term) ?? []);
 }
 
 /** The recipes that one word, or one food's name, finds. */
-function findPhrase(index, fields, typed, isLast) {
+function findPhrase(index, fields, typed, { isLast, isLenient }) {
   const readings = readingsOf(typed);
   const { phrases, titles, lines } = index.text();
   const isFood = titles.names.has(readings.key) || lines.names.has(readings.key);
   const isWord = !readings.key.includes(" ");
-  const startsName = isLast && !isFood && typed.length >= SHORTEST_SYNONYM_PREFIX;
-  const found = addAll(emptySet(index.recipes.length), phrases.get(readings.key) ?? []);
+  const startsName = isLast && (isLenient || (!isFood && typed.length >= SHORTEST_SYNONYM_PREFIX));
+  const found = emptySet(index.recipes.length);
+  listsUnder(phrases, readings, isLast && isLenient).forEach((recipes) => addAll(found, recipes));
   for (const { words, names, recipesOf } of fields) {
-    const texts = new Set([
-      ...(isWord ? textsUnder(words, readings, isLast || !isFood) : []),
-      ...textsUnder(names, readings, startsName),
-    ]);
-    texts.forEach((text) => addAll(found, recipesOf[text]));
+    const lists = [
+      ...(isWord ? listsUnder(words, readings, isLast || !isFood) : []),
+      ...listsUnder(names, readings, startsName),
+    ];
+    for (const texts of lists) for (const text of texts) addAll(found, recipesOf[text]);
   }
   return found;
+}
+
+function findTokens(index, fields, text, tokens, isLenient) {
+  // upTo[n] holds the recipes that account for the first n words, singly or as longer names.
+  const upTo = [null];
+  for (let to = 1; to <= tokens.length; to++) {
+    const how = { isLast: to === tokens.length, isLenient };
+    const ways = [];
+    for (let from = Math.max(0, to - LONGEST_NAME); from < to; from++) {
+      const typed = text.slice(tokens[from].start, tokens[to - 1].end);
+      ways.push(intersect(upTo[from], findPhrase(index, fields, typed, how)));
+    }
+    upTo.push(ways.reduce(unite));
+  }
+  return upTo[tokens.length];
 }
 
 function findAllWords(index, text, fieldNames) {
@@ -41,17 +57,9 @@ function findAllWords(index, text, fieldNames) {
   const tokens = tokenize(text);
   if (!tokens.length) return null;
   const fields = fieldNames.map((name) => index.text()[name]);
-  // upTo[n] holds the recipes that account for the first n words, singly or as longer names.
-  const upTo = [null];
-  for (let to = 1; to <= tokens.length; to++) {
-    const ways = [];
-    for (let from = Math.max(0, to - LONGEST_NAME); from < to; from++) {
-      const typed = text.slice(tokens[from].start, tokens[to - 1].end);
-      ways.push(intersect(upTo[from], findPhrase(index, fields, typed, to === tokens.length)));
-    }
-    upTo.push(ways.reduce(unite));
-  }
-  return upTo[tokens.length];
+  const found = findTokens(index, fields, text, tokens, false);
+  // Rather than blink empty at "chicken wi", let the last word be the start of anything.
+  return countOf(found) > 0 ? found : findTokens(index, fields, text, tokens, true);
 }
 
 /** The set of recipes with every word of `text` in their title or lines; null if it has no words. */

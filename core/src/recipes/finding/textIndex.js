@@ -18,11 +18,16 @@ const titleTerms = memoize((title) => ({
   names: foodsMentioned(title).flatMap((mention) => namesOf(mention.food)),
 }));
 
+/** The names that find a food: its own, its parents' and its group's ("cheese" finds paneer). */
+function namesFinding(food) {
+  // An egg can be used as a yolk, but a search for yolks shouldn't find every omelet.
+  const kinds = lineageOf(food).filter(({ id }) => !food.gives?.includes(id));
+  return [...kinds.flatMap((kind) => namesOf(kind)), ...(search.groupNames[food.group] ?? [])];
+}
+
 const lineTerms = memoize((name) => ({
   words: wordsOf(name),
-  names: readFoodName(name)
-    .foods.flatMap((food) => lineageOf(food))
-    .flatMap((food) => namesOf(food)),
+  names: readFoodName(name).foods.flatMap(namesFinding),
 }));
 
 /** Indexes each distinct text once: `words` and food `names` lead to texts, and those to recipes. */

@@ -42,14 +42,15 @@ function dietFlags({ ingredients }) {
   };
 }
 
-function totalMinutesOf({ prepMinutes, cookMinutes, restMinutes }) {
+// Many pages state a total and nothing else.
+function totalMinutesOf({ prepMinutes, cookMinutes, restMinutes, totalMinutes }) {
   const active = (prepMinutes ?? 0) + (cookMinutes ?? 0);
-  return active > 0 ? active + (restMinutes ?? 0) : null;
+  return active > 0 ? active + (restMinutes ?? 0) : totalMinutes || null;
 }
 
 /**
  * The recipe with `minStrictness` (null if it suits no level), `isDairyFree` and `totalMinutes`
- * (null if unknown) computed from its lines and times. Values that it already has are ignored.
+ * (null if unknown) computed from its lines and times. Flags that it already has are ignored.
  */
 export function withFlags(recipe) {
   return { ...recipe, ...dietFlags(recipe), totalMinutes: totalMinutesOf(recipe) };

@@ -19,13 +19,13 @@ function wordedFor(tip, { reason }) {
   return { id: tip.id, text: (reason === "caregiver" && tip.caregiver) || tip.text };
 }
 
-/** Tells whether the recipe has one of a tip's `foods`, and its steps one of the tip's `words`. */
+/** Whether the recipe has one of a tip's `foods` (ids or groups), and a step one of its `words`. */
 function cueTestFor({ ingredients, steps }) {
   const text = ` ${wordsKey((steps ?? []).join(" "))} `;
   const ids = ingredients
     .flatMap((line) => readFoodName(line.name).foods)
     .flatMap((food) => lineageOf(food))
-    .map((food) => food.id);
+    .flatMap((food) => [food.id, food.group]);
   return ({ foods, words }) =>
     (foods?.some((id) => ids.includes(id)) ?? true) &&
     (words?.some((phrase) => text.includes(` ${wordsKey(phrase)} `)) ?? true);

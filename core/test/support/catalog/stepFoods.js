@@ -7,15 +7,22 @@ const SAYS_NOTHING = ["or", "and", "of", "gluten", "dairy", "free", "ground", "f
 // In a step these name an action, or what the cook has just made, and not something bought.
 const MADE_OR_DONE = [
   "batter",
+  "cake",
   "crumb",
   "crumble",
   "crust",
+  "curd",
   "dough",
+  "loaf",
+  "mash",
   "roll",
   "roux",
   "toast",
   "wrap",
 ];
+
+const COOKWARE =
+  /^[ -](pan|tin|dish|plate|cup|case|liner|iron|maker|cutter|stone|sheet|scoop|knife|press)/;
 
 const padded = (text) => ` ${wordsKey(text)} `;
 const wordsOf = (text) => wordsKey(text).split(" ");
@@ -47,12 +54,13 @@ function refersTo({ food, phrase }, line) {
 function concernsIn(text) {
   return foodsMentioned(text)
     .filter(({ food }) => food.gluten === "contains" || food.dairy === "contains")
+    .filter(({ end }) => !COOKWARE.test(text.slice(end)))
     .map(({ food, start, end }) => ({ food, phrase: text.slice(start, end) }));
 }
 
 /** The gluten and dairy foods that a step names and that are neither a line nor the dish itself. */
-export function unlistedFoods(step, { title, summary, ingredients }) {
-  const dish = wordsOf(`${title} ${summary}`);
+export function unlistedFoods(step, { title, ingredients }) {
+  const dish = wordsOf(title);
   return concernsIn(step)
     .filter(
       ({ phrase }) => !wordsOf(phrase).every((word) => [...dish, ...MADE_OR_DONE].includes(word)),

@@ -1,0 +1,84 @@
+import { tokenize } from "../../foods/tokenize.js";
+
+const MARKUP = /&#?\w{2,8};|<\/?(?:b|i|u|p|br|em|strong|span)\b[^<>]{0,40}>/g;
+const LONE_LINE_BREAK = /([^\r\n])(\r?\n)(?![\r\n])/g;
+const OPENERS = "([{";
+const CLOSERS = ")]}";
+const SENTENCE_ENDS = ".!?\n";
+
+/**
+ * Splits a label at its punctuation into items, `{ tokens, sentence, head, list, isClosed }`.
+ * An item in brackets has the item before them as its `head`, and is in that item's `list`,
+ * as are the items after its colon. `isClosed` says that its brackets, if any, were closed.
+ */
+export function splitItems(original) {
+  const text = blankOutLayout(original);
+  const state = { items: [], heads: [], last: null, heading: null, sentence: 0 };
+  let end = 0;
+  for (const token of tokenize(text)) {
+    if (!state.last || (token.pause && !isDecimalMark(text, end))) {
+      readPunctuation(text.slice(end, token.start), state);
+      startItem(state);
+      listUnderHeading(state);
+    }
+    state.last.tokens.push(token);
+    end = token.end;
+  }
+  readPunctuation(text.slice(end), state);
+  return state.items;
+}
+
+// Blanks keep the offsets. Where commas part the ingredients, a line break only wraps the line.
+function blankOutLayout(original) {
+  const text = original.replace(MARKUP, (markup) =>
+    (markup === "&amp;" ? "&" : "").padEnd(markup.length),
+  );
+  if (!text.includes("\n") || text.split(",").length < text.split("\n").length) return text;
+  return text.replace(LONE_LINE_BREAK, (match, before) => before.padEnd(match.length));
+}
+
+function isDecimalMark(text, at) {
+  const isDigit = (character) => character >= "0" && character <= "9";
+  return isDigit(text[at - 1]) && isDigit(text[at + 1]) && ".,".includes(text[at]);
+}
+
+function readPunctuation(marks, state) {
+  for (const mark of marks) {
+    if (SENTENCE_ENDS.includes(mark)) state.sentence++;
+    else if (mark === ":") state.heading = state.last;
+    else if (OPENERS.includes(mark)) openBracket(state);
+    else if (CLOSERS.includes(mark) && state.heads.length > 0) closeBracket(state);
+  }
+}
+
+function openBracket(state) {
+  if (!state.last?.isClosed) startItem(state);
+  state.last.isClosed = false;
+  state.heads.push(state.last);
+}
+
+function closeBracket(state) {
+  state.last = state.heads.pop();
+  state.last.isClosed = true;
+}
+
+function startItem(state) {
+  const head = state.heads.at(-1) ?? null;
+  state.last = { tokens: [], sentence: state.sentence, head, list: [], isClosed: true };
+  state.items.push(state.last);
+  head?.list.push(state.last);
+}
+
+function listUnderHeading({ heading, last }) {
+  if (heading?.sentence === last.sentence && heading.head === last.head) heading.list.push(last);
+}
+
+/** The items of each sentence. */
+export function sentencesOf(items) {
+  const sentences = [];
+  items.forEach((item, at) => {
+    if (item.sentence !== items[at - 1]?.sentence) sentences.push([]);
+    sentences.at(-1).push(item);
+  });
+  return sentences;
+}

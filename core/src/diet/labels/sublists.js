@@ -1,0 +1,50 @@
+import { clear, namesSource, phrasesOf } from "./claims.js";
+import { isMadeFrom, namesPlant } from "./forms.js";
+
+const isFood = (term) => term.role === "food" && term.clause === "list";
+
+/**
+ * Lets a compound's own bracketed list speak for it: "pasta (corn flour, rice flour)". The list must
+ * show what takes the place of wheat or milk, which "flour (iron, niacin)" does not.
+ */
+export function judgeByOwnList(compound) {
+  const { terms, list } = compound;
+  if (!hasOwnList(compound)) return;
+  const ingredients = list
+    .flatMap((item) => phrasesOf(item.terms))
+    .map((phrase) => phrase.filter(isFood))
+    .filter((foods) => foods.length > 0);
+  if (ingredients.length === 0) return;
+  for (const term of phrasesOf(terms).at(-1)) {
+    for (const concern of term.food ? ["gluten", "dairy"] : []) {
+      if (isExplained(term, concern, ingredients)) clear(term, concern);
+    }
+  }
+}
+
+// Neither "pasta (with peas, rice)" nor "pasta: 40%, peas, rice" says what the pasta is made of.
+function hasOwnList({ list, isClosed, head }) {
+  if (list.length === 0 || !isClosed || list[0].terms[0]?.role === "with") return false;
+  const afterColon = list.find((item) => item.head === head);
+  return !afterColon || afterColon.terms.some(isFood);
+}
+
+function isExplained(term, concern, ingredients) {
+  if (ingredients.length === 1) return isMadeFrom(term, ingredients[0][0]) && isPlainForm(term);
+  if (namesSource(term, concern) || term.food[concern].startsWith("oats")) return false;
+  if (term.food[concern] !== "contains") return true;
+  if (concern === "gluten") return ingredients.some(replacesWheat);
+  const main = ingredients.find((foods) => foods.at(-1).food?.id !== "water");
+  return Boolean(main?.some((food) => namesPlant(food, "creamy")));
+}
+
+// "Flour (rice)" gives a source, but "yogurt (hazelnut)" may give a flavor.
+const isPlainForm = (term) => term.sense.form === "milled";
+
+// Corn flour can, while corn syrup and soy lecithin cannot.
+function replacesWheat(foods) {
+  const isFlour = ({ sense, food }) => sense.form === "milled" || food?.id?.endsWith("flour");
+  const isStaple = (term) =>
+    namesPlant(term, "starchy", term.words.slice(-1)) || term.food?.category === "grains";
+  return foods.some(isFlour) || foods.every(isStaple);
+}
