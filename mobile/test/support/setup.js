@@ -2,6 +2,8 @@ import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import { migrations } from "../../src/db/migrations/index.js";
+import { api } from "./fakeApi.js";
+import { device } from "./fakeDevice.js";
 import { storage } from "./fakeSqlite.js";
 
 jest.mock("expo-sqlite", () => require("./fakeSqlite.js"));
@@ -10,9 +12,8 @@ jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock.js"),
-);
+jest.mock("@react-native-community/netinfo", () => require("./fakeDevice.js").netInfo);
+jest.mock("expo-secure-store", () => require("./fakeDevice.js").secureStore);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
@@ -31,6 +32,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  api.reset();
+  device.reset();
   storage.reset();
   storage.exec(`${migrations.join(";")}; PRAGMA user_version = ${migrations.length}`);
   await AsyncStorage.clear();

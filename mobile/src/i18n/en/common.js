@@ -15,6 +15,8 @@ export default {
   removed: "Deleted {{name}}",
   saveFailed: "Couldn't save that change. Check your free storage, then try again.",
   linkFailed: "Couldn't open that link.",
+  copied: "Copied. Paste it into a message to share it.",
+  shareFailed: "Couldn't share that. Try again.",
   downloadFailed: "This screen needs a connection the first time",
   errors: {
     empty: "Fill this in.",
