@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { accessFindings, doubleFontSizes } from "./audit.js";
 import { startBackend } from "./backend.js";
 import { launchChromium } from "./chromium.js";
 
@@ -76,6 +77,9 @@ export class App {
   type = (label, text) => this.control(label, "textbox").fill(text);
   see = (text) => this.text(text).first().waitFor();
   seeNo = (text) => this.text(text).first().waitFor({ state: "hidden" });
+
+  audit = async () => assert.deepEqual(await accessFindings(this.page), []);
+  doubleTextSize = () => this.page.evaluate(doubleFontSizes);
 
   async addToPantry(list) {
     await this.tap("Home", "tab");
