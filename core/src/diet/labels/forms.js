@@ -8,7 +8,7 @@ const FORMS = {
   grain: { plants: ["starchy"] },
   noodle: { plants: ["starchy"], leaves: "mixed-flour-dough" },
   milk: { plants: ["creamy"] },
-  cream: { plants: ["creamy"], leaves: "plant-or-dairy-cream" },
+  cream: { plants: ["creamy"], leaves: "plant-flavored-cream" },
 };
 
 /**

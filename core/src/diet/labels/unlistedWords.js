@@ -36,8 +36,9 @@ const piecesOf = memoize((word) => {
 
 function inflectedSenses(word) {
   return inflections().flatMap(([language, ending, plainEnding]) => {
-    if (!word.endsWith(ending) || word.length - ending.length < SHORTEST_STEM) return [];
-    const senses = lexicon().senses.get(word.slice(0, -ending.length) + plainEnding) ?? [];
+    const stemLength = word.length - ending.length;
+    if (stemLength < SHORTEST_STEM || !word.endsWith(ending)) return [];
+    const senses = lexicon().senses.get(word.slice(0, stemLength) + plainEnding) ?? [];
     return senses.filter((sense) => sense.language === language);
   });
 }
