@@ -7,6 +7,8 @@ import { securityHeaders, serveWebApp } from "./middleware/webApp.js";
 import { authRoutes } from "./routes/auth.routes.js";
 import { healthRoutes } from "./routes/health.routes.js";
 import { importRoutes } from "./routes/import.routes.js";
+import { mediaRoutes } from "./routes/media.routes.js";
+import { productRoutes } from "./routes/products.routes.js";
 
 /** Builds the Express app from what `openContext` gives. Each route declares its own rate limit. */
 export function createApp(context) {
@@ -23,6 +25,8 @@ export function createApp(context) {
   app.use(healthRoutes(context));
   app.use(authRoutes(context));
   app.use(importRoutes(context));
+  app.use(productRoutes(context));
+  app.use(mediaRoutes(context));
 
   app.use(serveWebApp(settings.webDir));
   app.use(refuseUnknownPath);

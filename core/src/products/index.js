@@ -1,2 +1,3 @@
 export * from "./barcodes.js";
 export * from "./lookupInput.js";
+export * from "./foodsOnPacks.js";
