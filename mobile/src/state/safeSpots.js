@@ -1,0 +1,4 @@
+import { safeSpotRepository } from "../db/safeSpotRepository.js";
+import { createCollection } from "./createCollection.js";
+
+export const safeSpots = createCollection(safeSpotRepository);
