@@ -1,1 +1,1 @@
-export {};
+export { groceryRowSchema, MAX_STORE_NAME, storeRowSchema } from "./storedRows.js";

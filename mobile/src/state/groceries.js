@@ -1,0 +1,4 @@
+import { groceryRepository } from "../db/groceryRepository.js";
+import { createCollection } from "./createCollection.js";
+
+export const groceryItems = createCollection(groceryRepository);
