@@ -9,6 +9,7 @@ export const recipeRepository = defineRepository("recipes", {
   prepMinutes: column.plain,
   cookMinutes: column.plain,
   restMinutes: column.plain,
+  totalMinutes: column.plain,
   difficulty: column.plain,
   meals: column.json,
   ingredients: column.json,

@@ -1,3 +1,4 @@
+import { importsSetting } from "./drafts.js";
 import { favourites } from "./favourites.js";
 import { groceryItems } from "./groceries.js";
 import { pantry } from "./pantry.js";
@@ -15,4 +16,4 @@ export const collections = {
   groceryItems,
   safeSpots,
 };
-export const settings = { profile: profileSetting };
+export const settings = { profile: profileSetting, imports: importsSetting };

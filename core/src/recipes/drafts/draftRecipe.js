@@ -1,25 +1,10 @@
 import { convertRecipe } from "../../diet/swaps/convertRecipe.js";
 import { parseIngredientLine } from "../lines/parseIngredientLine.js";
-import { readMinutes, readServings } from "./recipeFacts.js";
+import { readServings, readTimes } from "./recipeFacts.js";
 
 // Recipe markup has no place for a group's name, so sites list it among the ingredients.
 const GROUP_NAME = /^(?:[^\d¼-¾]{1,50}:|for the(?: [a-z-]+){1,3})$/i;
 const isIngredient = (line, at, lines) => at === lines.length - 1 || !GROUP_NAME.test(line);
-
-function readTimes({ prepTime, cookTime, totalTime }) {
-  const [prep, cook, total] = [prepTime, cookTime, totalTime].map(readMinutes);
-  const active = (prep ?? 0) + (cook ?? 0);
-  // Sites write zeros where the author gave no times.
-  if (active === 0)
-    return { prepMinutes: null, cookMinutes: null, restMinutes: null, totalMinutes: total || null };
-  const hasBoth = prep !== null && cook !== null;
-  return {
-    prepMinutes: prep,
-    cookMinutes: cook,
-    restMinutes: total > active ? total - active : null,
-    totalMinutes: total || hasBoth ? Math.max(total ?? 0, active) : null,
-  };
-}
 
 /**
  * An unsaved recipe from what `readRecipeText` or the page reader found, converted for the profile.

@@ -1,9 +1,9 @@
 import { tokenize } from "../../foods/tokenize.js";
 import { parseAmount } from "../lines/parseAmount.js";
+import { MAX_STATED_SERVINGS } from "./limits.js";
 import { vocabulary, wordsBesideNumbers } from "./vocabulary.js";
 
 const MAX_FACT_LENGTH = 200;
-const MAX_STATED_SERVINGS = 100;
 const MAX_MINUTES = 60 * 24 * 60;
 const MINUTES_IN = { d: 1440, h: 60, m: 1, s: 1 / 60 };
 
@@ -35,6 +35,22 @@ export function readMinutes(written) {
   return spans.length > 0 && minutes <= MAX_MINUTES ? Math.round(minutes) : null;
 }
 
+/** A recipe's minutes from its written times. What a total has beyond the other two is resting. */
+export function readTimes({ prepTime, cookTime, totalTime }) {
+  const [prep, cook, total] = [prepTime, cookTime, totalTime].map(readMinutes);
+  const active = (prep ?? 0) + (cook ?? 0);
+  // Sites write zeros where the author gave no times.
+  if (active === 0)
+    return { prepMinutes: null, cookMinutes: null, restMinutes: null, totalMinutes: total || null };
+  const hasBoth = prep !== null && cook !== null;
+  return {
+    prepMinutes: prep,
+    cookMinutes: cook,
+    restMinutes: total > active ? total - active : null,
+    totalMinutes: total || hasBoth ? Math.max(total ?? 0, active) : null,
+  };
+}
+
 function servingsInClause(clause, isWholeText) {
   const { servingWords, yieldFillers } = vocabulary();
   const count = COUNT.exec(clause);
@@ -44,7 +60,8 @@ function servingsInClause(clause, isWholeText) {
   const before = wordsOf(clause.slice(0, count.index));
   const after = wordsOf(clause.slice(count.index + count[0].length));
   const namesServings = (list) => list.some((word) => servingWords.has(word));
-  const isMeasured = after.includes("dozen") || parseAmount(clause.slice(count.index)).unit;
+  const { unit } = parseAmount(clause.slice(count.index));
+  const isMeasured = after.includes("dozen") || (unit && !servingWords.has(unit));
   const countsPeople = after.length
     ? !isMeasured && (namesServings(after.slice(0, 3)) || before.includes("serve"))
     : namesServings(before) || (isWholeText && !before.length && !/make/i.test(clause));

@@ -4,6 +4,7 @@ const INLINE_HEADING =
   / (?=(?:ingredients|you(?:['’]ll| will)? need|instructions|directions|method|steps|macros|notes) ?:)/gi;
 const INLINE_BULLET = / ?[•▪●] ?|(?<!\d) [-–] ?(?=\S)/g;
 const INLINE_STEP_NUMBER = / (?=\d{1,2}[.)] [A-Z])/g;
+const SENTENCE_GAP = /(?<=[.!])(?<!\b(?:tsp|tbsp|oz|lbs?|c)\.) (?=[A-Z])/g;
 const INLINE_AMOUNT =
   /(?<=[a-z)])(?<!\b(?:of|or|to|and|plus|about|x|into|in|for|at|with)) (?=[\d¼-¾])/gi;
 
@@ -31,15 +32,13 @@ function splitMeasuredFoods(line, separator) {
 /** What follows "Ingredients:" or "Method:" on the same line. */
 function splitRest({ section, rest }) {
   if (section === "steps") return rest.split(INLINE_STEP_NUMBER).map(classifyLine);
-  return splitOutsideBrackets(rest, /(?<!\b(?:tsp|tbsp|oz|lbs?|c))[.!] (?=[A-Z])/g).flatMap(
-    (sentence) => {
-      const whole = classifyLine(sentence);
-      if (whole.kind === "step" || whole.kind === "hint") return [whole];
-      return splitOutsideBrackets(sentence, /[,;] |,(?!\d)| \| /g)
-        .map((item) => classifyLine(`- ${item.replace(/^and /, "")}`))
-        .flatMap((item) => splitMeasuredFoods(item, INLINE_AMOUNT));
-    },
-  );
+  return splitOutsideBrackets(rest, SENTENCE_GAP).flatMap((sentence) => {
+    const whole = classifyLine(sentence);
+    if (whole.kind === "step" || whole.kind === "hint") return [whole];
+    return splitOutsideBrackets(sentence.replace(/[.!]$/, ""), /[,;] |,(?!\d)| \| /g)
+      .map((item) => classifyLine(`- ${item.replace(/^and /, "")}`))
+      .flatMap((item) => splitMeasuredFoods(item, INLINE_AMOUNT));
+  });
 }
 
 function unfold(line) {

@@ -21,6 +21,7 @@ export default `
     prepMinutes INTEGER,
     cookMinutes INTEGER,
     restMinutes INTEGER,
+    totalMinutes INTEGER,
     difficulty TEXT,
     meals TEXT,
     ingredients TEXT NOT NULL,
