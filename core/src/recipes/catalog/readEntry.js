@@ -8,7 +8,7 @@ const OPTIONAL = "optional";
 // The same few hundred amounts make up thousands of lines.
 const amountOf = memoize((amount) => parseAmount(amount));
 
-function readLine([amount, name, remark = ""]) {
+function buildLine([amount, name, remark = ""]) {
   const optional = remark.startsWith(OPTIONAL);
   return {
     ...amountOf(amount),
@@ -20,6 +20,9 @@ function readLine([amount, name, remark = ""]) {
   };
 }
 
+// Recipes share equal lines, so that "1/2 tsp salt" is read and judged once.
+const readLine = memoize(buildLine, (line) => line.join("\n"));
+
 function originalOf(entry) {
   return {
     id: entry.id,
@@ -27,6 +30,7 @@ function originalOf(entry) {
     sourceUrl: null,
     variantOf: null,
     title: entry.title,
+    keywords: entry.keywords ?? [],
     summary: entry.summary,
     meals: entry.meals,
     cuisine: entry.cuisine,
@@ -36,7 +40,7 @@ function originalOf(entry) {
     cookMinutes: entry.cook,
     restMinutes: entry.rest,
     difficulty: entry.difficulty,
-    ingredients: entry.ingredients.map(readLine),
+    ingredients: entry.ingredients.map((line) => readLine(line)),
     steps: entry.steps,
   };
 }

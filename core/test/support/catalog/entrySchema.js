@@ -13,6 +13,7 @@ export const entrySchema = z
   .object({
     id: z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/),
     title: words,
+    keywords: z.array(words).optional(),
     summary: words,
     meals: z.array(z.enum(MEALS)).min(1),
     cuisine: words,

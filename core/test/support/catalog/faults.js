@@ -1,5 +1,6 @@
 import { adviseLine } from "../../../src/diet/advise.js";
 import { readEntry } from "../../../src/recipes/catalog/readEntry.js";
+import { unnamedInsideHeat } from "./doneness.js";
 import { entrySchema } from "./entrySchema.js";
 import { rubricDifficulty } from "./rubric.js";
 import { replacedDairy, unlistedFoods, unusedLines } from "./stepFoods.js";
@@ -11,6 +12,7 @@ import {
 } from "./stepNumbers.js";
 
 const RELAXED_DAIRY_FREE = { strictness: "relaxed", dairyFree: true };
+const SOUNDS_LIKE_DAIRY = /\b(?:buttery|buttered|cheesy|milky)\b/gi;
 
 function* lineFaults(recipe) {
   for (const line of recipe.ingredients) {
@@ -31,6 +33,8 @@ function* stepFaults(recipe) {
     for (const heat of unpairedTemperatures(step)) yield `${place} needs ${heat} in both °F and °C`;
   }
   if (lacksOvenHeat(recipe.steps)) yield "no step gives the oven's heat";
+  const inside = unnamedInsideHeat(recipe);
+  if (inside) yield `no step cooks the meat to ${inside}°F`;
   const named = Math.floor(recipe.steps.reduce((sum, step) => sum + minutesNamed(step), 0));
   if (named > recipe.totalMinutes) yield `steps take ${named} minutes, not ${recipe.totalMinutes}`;
 }
@@ -52,7 +56,8 @@ function* dairyFreeFaults({ swap, steps = {} }, original, version) {
     ...version.steps.map((step, at) => [`step ${at + 1}`, step]),
   ];
   for (const [place, text] of texts) {
-    for (const food of replacedDairy(text, replaced)) yield `${place} still names "${food}"`;
+    const left = [...replacedDairy(text, replaced), ...(text.match(SOUNDS_LIKE_DAIRY) ?? [])];
+    for (const food of left) yield `${place} still names "${food}"`;
   }
 }
 

@@ -12,6 +12,10 @@ export const KITCHENS = {
     "olive oil, garlic, lemons, tomatoes, onions, chickpeas, eggs, potatoes, parsley, oregano, chicken thighs, zucchini, cucumber, rice, canned tuna",
   Mexican:
     "corn tortillas, black beans, rice, eggs, tomatoes, onions, garlic, limes, avocados, cilantro, jalapeños, chicken breasts, cumin, vegetable oil, bell peppers",
+  Indian:
+    "basmati rice, toor dal, besan, onions, tomatoes, potatoes, garlic, ginger, green chillies, jeera, haldi, garam masala, mustard seeds, sunflower oil, eggs",
+  British:
+    "potatoes, eggs, streaky bacon, beef mince, onions, carrots, frozen peas, tinned tomatoes, baked beans, gluten-free bread, porridge oats, cornflour, stock cubes, rapeseed oil, tinned tuna",
   baker:
     "gluten-free flour, sugar, brown sugar, eggs, baking powder, baking soda, vanilla extract, vegetable oil, cocoa powder, almond milk, rolled oats, bananas, peanut butter, dark chocolate, cinnamon",
 };
