@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { wordsKey } from "../src/foods/tokenize.js";
 import { requiredNeeds } from "../src/pantry/matching.js";
+import { parsePantryEntry } from "../src/pantry/parsePantryEntry.js";
 import { catalogRecipes } from "../src/recipes/catalog/catalog.js";
 import { CATALOG_FILES } from "../src/recipes/catalog/files.js";
 import { MEALS } from "../src/recipes/finding/choices.js";
@@ -9,6 +10,7 @@ import { findRecipes } from "../src/recipes/finding/findRecipes.js";
 import { indexRecipes, recipeCountsByLevel } from "../src/recipes/finding/indexRecipes.js";
 import { faultsOf } from "./support/catalog/faults.js";
 import { KITCHENS } from "./support/catalog/kitchens.js";
+import { titlesOf } from "./support/recipes.js";
 
 const originals = () => catalogRecipes().filter((recipe) => !recipe.variantOf);
 const forStrictest = (query) =>
@@ -68,10 +70,11 @@ test("no recipe is a near-duplicate of another", () => {
   );
 });
 
-test("there are 300 recipes, 80 of them with six foods or fewer", () => {
+test("there are 300 recipes of many cuisines, 80 of them with six foods or fewer", () => {
   const short = originals().filter((recipe) => requiredNeeds(recipe).length <= 6);
   assertAtLeast(originals().length, 300, "recipes");
   assertAtLeast(short.length, 80, "short recipes");
+  assertAtLeast(new Set(originals().map((recipe) => recipe.cuisine)).size, 20, "cuisines");
 });
 
 test("a strict, dairy-free cook has plenty: quick, hard and for every meal", () => {
@@ -84,7 +87,26 @@ test("a strict, dairy-free cook has plenty: quick, hard and for every meal", () 
 
 test("a strict, dairy-free cook finds the dishes that people miss most", () => {
   const searches = ["cheese", "bread", "pizza", "pasta", "pancakes", "gravy", "birthday cake"];
-  assertNone(searches.filter((text) => forStrictest({ text }).counts.total === 0));
+  const isTitled = (text) =>
+    titlesOf(forStrictest({ text })).some((title) => title.toLowerCase().includes(text));
+  assertNone(searches.filter((text) => !isTitled(text)));
+});
+
+test("dishes are found by the other names that people know them by", () => {
+  for (const [text, title] of [
+    ["porridge", "Creamy oatmeal"],
+    ["no-bake", "Cocoa date bites"],
+    ["chicken curry", "Chicken tikka masala"],
+    ["indian dinner", "Chana masala"],
+    ["soup", "Minestrone"],
+  ]) {
+    assert.ok(titlesOf(forStrictest({ text })).includes(title), text);
+  }
+});
+
+test("a search for a diet that isn't judged finds nothing", () => {
+  const searches = ["nut-free", "egg free", "no eggs", "without nuts", "vegan", "vegetarian beef"];
+  assertNone(searches.filter((text) => forStrictest({ text }).counts.total > 0));
 });
 
 test("some recipes suit only Moderate, and some only Relaxed", () => {
@@ -95,7 +117,7 @@ test("some recipes suit only Moderate, and some only Relaxed", () => {
 
 for (const [kind, list] of Object.entries(KITCHENS)) {
   test(`the ${kind} kitchen is at most one item short of five recipes`, () => {
-    const pantry = list.split(", ").map((name) => ({ name }));
+    const pantry = parsePantryEntry(list).items;
     const { counts } = forStrictest({ pantry, usesPantry: true, maxMissing: 1 });
     assert.equal(pantry.length, 15);
     assertAtLeast(counts.total, 5, "recipes");

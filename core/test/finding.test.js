@@ -170,3 +170,14 @@ test("buy one thing counts every recipe that a food completes, within the filter
     { name: "oats", shownName: "certified gluten-free oats", recipeCount: 2 },
   ]);
 });
+
+test("buy one thing favors recipes that use the pantry, and offers no recipe twice over", () => {
+  const index = indexRecipes([
+    recipeOf("Soft serve", ["bananas"]),
+    recipeOf("Pasta frittata", ["eggs", "gluten-free spaghetti or gluten-free pasta"]),
+  ]);
+  assert.deepEqual(
+    buyOneThing(index, { profile: STRICT, pantry }).map((offer) => offer.name),
+    ["gluten-free pasta", "banana"],
+  );
+});

@@ -12,15 +12,23 @@ const index = indexRecipes([
   recipeOf(CREPES, ["buckwheat flour", "eggs", "milk", "blueberries"]),
   recipeOf(FRITTERS, ["zucchini", "cheddar", "1 egg"]),
   recipeOf(STIR_FRY, ["chicken thighs", "scallions", "rice"]),
-  recipeOf(CURRY, ["paneer", "tomatoes", "onion", "ground beef"]),
+  recipeOf(CURRY, ["paneer", "tomatoes", "onion", "ground beef"], {
+    keywords: ["keema"],
+    cuisine: "Indian",
+    meals: ["dinner"],
+    cookMinutes: 40,
+  }),
 ]);
 const search = (text) => titlesOf(findRecipes(index, { profile: STRICT, text })).sort();
 
 for (const [what, texts, titles] of [
   ["case, accents and plurals", ["crepe", "CRÊPES", "cre\u0302pe", " blueberry "], [CREPES]],
   ["hyphens and word order", ["stir fry", "fry, chicken", "rice-chicken"], [STIR_FRY]],
+  ["words closed up or split", ["stirfry", "chick en"], [STIR_FRY]],
+  ["keywords, cuisine and meal", ["keema", "indian", "easy dinner"], [CURRY]],
+  ["quick, for half an hour or less", ["quick cheese"], [FRITTERS]],
   ["filler words", ["chicken and rice", "gluten-free stir-fry recipe"], [STIR_FRY]],
-  ["dairy-free as a phrase", ["dairy-free", "dairy free rice"], [STIR_FRY]],
+  ["dairy-free as a phrase", ["dairy-free", "dairy free rice", "no dairy"], [STIR_FRY]],
   ["synonyms", ["courgette", "courgettes fritter"], [FRITTERS]],
   ["broader foods", ["cheese"], [CURRY, FRITTERS]],
   ["a narrower food alone", ["cheddar"], [FRITTERS]],
@@ -34,6 +42,35 @@ for (const [what, texts, titles] of [
     for (const text of texts) assert.deepEqual(search(text), titles, text);
   });
 }
+
+test("a promise of absence is found only in a title that makes it", () => {
+  const claims = indexRecipes([
+    recipeOf("Egg-free cake", ["almonds", "gluten-free flour", "vegan butter"]),
+    recipeOf("No-bake vegan bars", ["dates"]),
+    recipeOf("Egg noodle bowl", ["free-range eggs", "rice noodles"]),
+  ]);
+  const found = (text) => titlesOf(findRecipes(claims, { profile: STRICT, text }));
+  assert.deepEqual(found("egg free"), ["Egg-free cake"]);
+  assert.deepEqual(found("vegan butter"), ["Egg-free cake"]);
+  assert.deepEqual(found("vegan"), ["No-bake vegan bars"]);
+  assert.deepEqual(found("no bake"), ["No-bake vegan bars"]);
+  for (const text of ["nut-free", "no egg", "no dates", "without almonds", "vegan cake"]) {
+    assert.deepEqual(found(text), [], text);
+  }
+});
+
+test("whole words of a title lead, then whole foods, then beginnings", () => {
+  const ranked = [
+    recipeOf("Pea soup", ["peas"], { cookMinutes: 40 }),
+    recipeOf("Risotto", ["rice", "peas"], { cookMinutes: 30 }),
+    recipeOf("Peanut sauce", ["peanuts"], { cookMinutes: 20 }),
+    recipeOf("Brittle", ["peanuts"]),
+  ];
+  assert.deepEqual(
+    titlesOf(findRecipes(indexRecipes(ranked), { profile: STRICT, text: "pea" })),
+    ranked.map((recipe) => recipe.title),
+  );
+});
 
 test("a recipe stays in view at every keystroke from the third", () => {
   for (const [text, title] of [

@@ -3,6 +3,10 @@ import { has } from "./bitset.js";
 import { applyFilters } from "./filters.js";
 import { needsMet } from "./matchPantry.js";
 
+// A dinner from what is at hand beats a recipe whose only food is the one to buy.
+const byWorth = (a, b) =>
+  b.completed.length - a.completed.length || b.foodsUsed - a.foodsUsed || a.gains - b.gains;
+
 /**
  * The foods that would each complete the most recipes, best first, as `{ name, shownName,
  * recipeCount }`. It keeps the query's filters, except those that a purchase would change.
@@ -14,7 +18,7 @@ export function buyOneThing(index, query, limit = 3) {
   const isOneShort = (position) => match.missing[position] === 1 && has(wanted, position);
 
   // One food can meet several needs, even in one recipe: cheddar is also cheese.
-  function countCompleted(name) {
+  function weigh(name) {
     const gains = [...needsMet(index, [{ name }], query.profile)].filter(isUnmet);
     const stillMissing = new Map();
     for (const need of gains) {
@@ -23,16 +27,23 @@ export function buyOneThing(index, query, limit = 3) {
         stillMissing.set(position, (stillMissing.get(position) ?? match.missing[position]) - 1);
       }
     }
-    return [...stillMissing.values()].filter((count) => count === 0).length;
+    const completed = [...stillMissing.keys()].filter((at) => stillMissing.get(at) === 0);
+    const foodsUsed = completed.reduce((sum, position) => sum + index.required[position], 0);
+    return { name, completed, foodsUsed, gains: gains.length };
   }
 
   const names = index.needs
     .filter((need) => isUnmet(need) && need.positions.some(isOneShort))
     .flatMap((need) => need.names);
-  return [...new Set(names)]
-    .map((name) => ({ name, recipeCount: countCompleted(name) }))
-    .filter((food) => food.recipeCount > 0)
-    .sort((a, b) => b.recipeCount - a.recipeCount || (a.name < b.name ? -1 : 1))
-    .slice(0, limit)
-    .map((food) => ({ ...food, shownName: adviseIngredient(food.name, query.profile).shownName }));
+  const offers = [];
+  const offered = new Set();
+  for (const { name, completed } of [...new Set(names)].sort().map(weigh).sort(byWorth)) {
+    if (offers.length === limit) break;
+    // After pasta, spaghetti would only complete the same recipes again.
+    if (completed.every((position) => offered.has(position))) continue;
+    completed.forEach((position) => offered.add(position));
+    const { shownName } = adviseIngredient(name, query.profile);
+    offers.push({ name, shownName, recipeCount: completed.length });
+  }
+  return offers;
 }

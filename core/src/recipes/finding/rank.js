@@ -1,6 +1,6 @@
 import { matchPercentOf } from "../../pantry/matching.js";
 import { has } from "./bitset.js";
-import { searchTitles } from "./search.js";
+import { searchTiers } from "./search.js";
 
 /** A stable counting sort of positions by a small whole number. */
 function sortBy(positions, keyOf) {
@@ -26,10 +26,13 @@ function byMatch(positions, { required }, missing) {
 
 // With nothing to match, "fewest missing" would open the list with popcorn and boiled rice.
 function byAppeal(positions, index, text) {
-  const named = searchTitles(index, text);
-  const dinners = index.byMeal.get("dinner");
+  const tiers = searchTiers(index, text) ?? [index.byMeal.get("dinner")];
   const easiest = sortBy(positions, (at) => index.difficultyRank[at]);
-  return sortBy(easiest, (at) => (named && !has(named, at) ? 2 : 0) + (has(dinners, at) ? 0 : 1));
+  return sortBy(easiest, (at) => {
+    let tier = 0;
+    while (tier < tiers.length && !has(tiers[tier], at)) tier++;
+    return tier;
+  });
 }
 
 /**

@@ -3,19 +3,23 @@ import { typosBetween } from "../../foods/suggest.js";
 import { tokenize } from "../../foods/tokenize.js";
 import { memoizeByIdentity } from "../../memo.js";
 import { MAX_SEARCH_LENGTH } from "./search.js";
+import { isClaimWord } from "./searchTerms.js";
 
 const LETTERS_PER_TYPO = 2.5;
 const MAX_TYPOS = 2;
 const GUESSES = 3;
 
-/** Every word that search knows, those in the most titles and lines first. */
-const knownWords = memoizeByIdentity(({ phrases, titles, lines }) => {
-  const uses = (word) =>
-    (titles.words.get(word)?.length ?? 0) + (lines.words.get(word)?.length ?? 0);
-  const keys = [phrases, titles.words, titles.names, lines.words, lines.names].flatMap((terms) => [
-    ...terms.keys(),
-  ]);
-  return [...new Set(keys.flatMap((key) => key.split(" ")))].sort((a, b) => uses(b) - uses(a));
+/** Every word that narrows a search, those in the most texts first. */
+const knownWords = memoizeByIdentity(({ phrases, titles, tags, lines }) => {
+  const uses = new Map();
+  const count = (word, times) => uses.set(word, (uses.get(word) ?? 0) + times);
+  for (const { words, names } of [titles, tags, lines]) {
+    words.forEach((texts, word) => count(word, texts.length));
+    names.forEach((_, name) => name.split(" ").forEach((word) => count(word, 0)));
+  }
+  return [...uses.keys()]
+    .filter((word) => !phrases.has(word))
+    .sort((a, b) => uses.get(b) - uses.get(a));
 });
 
 function nearest(word, known) {
@@ -36,7 +40,7 @@ export function respellings(index, text) {
   // From the right, so that the offsets of the words still to come stay true.
   for (const { word, start, end } of tokens.reverse()) {
     const known = knownWords(index.text());
-    if (known.includes(word)) continue;
+    if (known.includes(word) || index.text().phrases.has(word) || isClaimWord(word)) continue;
     guesses = nearest(word, known)
       .flatMap((near) => guesses.map((guess) => guess.slice(0, start) + near + guess.slice(end)))
       .slice(0, GUESSES * GUESSES);
