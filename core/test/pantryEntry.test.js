@@ -32,6 +32,23 @@ for (const [text, names] of [
   ],
   ["Pasta: gluten-free", ["Pasta (gluten-free)"]],
   ["Flour: rice, almond\nFruit: apples, pears", ["rice flour", "almond flour", "apples", "pears"]],
+  [
+    "Cheese: cheddar\nBeans: black, kidney\nSoup: tomato",
+    ["cheddar", "black beans", "kidney beans", "tomato soup"],
+  ],
+  ["Gluten-free: pasta, bread; soy sauce", ["gluten-free pasta", "gluten-free bread", "soy sauce"]],
+  ["Gluten-free pasta: penne\nGluten free\nbread", ["gluten-free penne", "bread"]],
+  ["eggs: 6, milk: 1 l, Canned: tomatoes", ["eggs", "milk", "canned tomatoes"]],
+  [
+    "## Weekly shop 12/03\nVeg\nleeks\nMeat & fish\nbacon £2.50\na) frozen veg",
+    ["leeks", "bacon", "frozen veg"],
+  ],
+  ['Item,Qty,Unit\nrice,2,kg\n"tomatoes, canned"', ["rice", "canned tomatoes"]],
+  ["eggs / milk | rice + peas，leeks", ["eggs", "milk", "rice", "peas", "leeks"]],
+  ["I have eggs, some rice and a bit of cheese", ["eggs", "rice", "cheese"]],
+  ["tortillas (corn)\n", ["corn tortillas"]],
+  ["Flour:\nRice: 2 kg, eggs", ["Rice", "eggs"]],
+  ["fruit\n", ["fruit"]],
   ["bread, gluten-free pasta", ["bread", "gluten-free pasta"]],
   ["Nana’s  Zorblax", ["Nana’s Zorblax"]],
 ]) {

@@ -1,0 +1,40 @@
+import words from "../../data/pantry.json" with { type: "json" };
+import { readFoodName } from "../foods/readFoodName.js";
+import { wordsKey } from "../foods/tokenize.js";
+
+// A piece runs to the next separator, past those in brackets or quotes and decimal commas.
+const PIECE = /(?:\([^()]*\)|"[a-z][^"]*"|\d,\d|[^,;\t•|，、])+/gi;
+const LAST_COMMA = /, (?:and|&) /gi;
+// A full stop after a short word ends an abbreviation: "2 tbsp. sugar".
+const SPACED_SEPARATOR = / [/+·] |([a-z]{5})\. /gi;
+const LIST_MARK = /^\s*(?:\d+[.)]\s|[a-z]\)\s|(?:[-*]\s*)?\[[ x]?\])/i;
+const PRICE = /[$£€]\s?\d+(?:[.,]\d\d)?|\d+(?:[.,]\d\d)?\s?€/g;
+
+/** Whether a text names a list or a part of one: "Weekly shop", "Fridge", "Meat & fish". */
+export function isHeading(text) {
+  const key = wordsKey(text);
+  const parts = key.split(" ");
+  return (
+    parts.every((word) => words.headingWords.includes(word)) ||
+    words.aisles.some((aisle) => wordsKey(aisle) === key) ||
+    (parts.some((word) => words.titleWords.includes(word)) && !readFoodName(text).foods.length)
+  );
+}
+
+function piecesOf(written) {
+  const line = written
+    .replace(LIST_MARK, "")
+    .replace(PRICE, "")
+    .replace(LAST_COMMA, ",")
+    .replace(SPACED_SEPARATOR, "$1;");
+  return [...line.matchAll(PIECE)].map(({ 0: piece, index }) => ({
+    text: piece.replace(/^\s*"(.*)"\s*$/, "$1"),
+    followsComma: line[index - 1] === ",",
+  }));
+}
+
+/** The lines of a list without its headings, marks and prices, each split at its separators. */
+export function piecesByLine(text) {
+  const lines = text.split(/[\r\n]+/).filter((line) => line.trim());
+  return lines.filter((line) => lines.length === 1 || !isHeading(line)).map(piecesOf);
+}
