@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import tips from "../data/tips.json" with { type: "json" };
 import { STRICTNESS_LEVELS, allFoods, homeTip, kitchenTips } from "../src/index.js";
+import { CATALOG_FILES } from "../src/recipes/catalog/files.js";
+import { readEntry } from "../src/recipes/catalog/readEntry.js";
 import { DAIRY_FREE, MODERATE, RELAXED, STRICT, recipeOf } from "./support/recipes.js";
 
 const dish = (line, step) => recipeOf("Dish", [line], { steps: [step] });
@@ -34,6 +36,24 @@ test("kitchen tips follow what the recipe does", () => {
   ]) {
     assert.deepEqual(idsFor(dish(line, step), MODERATE), ids, step);
   }
+});
+
+test("every deep-fried recipe and homemade pasta in the catalog gets its tip", () => {
+  const entries = Object.values(CATALOG_FILES).flat();
+  const lacking = (id, isOfKind) =>
+    entries
+      .filter(isOfKind)
+      .flatMap(readEntry)
+      .filter((recipe) => !idsFor(recipe, STRICT).includes(id))
+      .map((recipe) => recipe.id);
+  assert.deepEqual(
+    lacking("frying-oil", ({ skills }) => skills.includes("deep-frying")),
+    [],
+  );
+  assert.deepEqual(
+    lacking("pasta-water", ({ skills }) => skills.includes("fresh-pasta")),
+    [],
+  );
 });
 
 test("kitchen tips follow the level and dairy-free", () => {

@@ -1,6 +1,6 @@
 import { adviseLine } from "../../diet/advise.js";
 import { STRICTNESS_LEVELS, strictnessRank } from "../../diet/strictness.js";
-import { memoize } from "../../memo.js";
+import { memoize, memoizeByIdentity } from "../../memo.js";
 
 const NO_LEVEL = -1;
 
@@ -16,7 +16,7 @@ export function lineBlocks(line, { gluten, dairy }, profile) {
   return blocks;
 }
 
-const lineFlags = memoize(
+const flagsByWording = memoize(
   (line) => {
     let isDairyFree;
     const level = STRICTNESS_LEVELS.find((strictness) => {
@@ -25,21 +25,20 @@ const lineFlags = memoize(
       isDairyFree = !blocks.includes("dairy");
       return !blocks.includes("gluten");
     });
-    return { rank: level ? strictnessRank(level) : NO_LEVEL, isDairyFree };
+    return { level: level ?? null, rank: level ? strictnessRank(level) : NO_LEVEL, isDairyFree };
   },
   ({ name, note, optional, answers }) =>
     `${name}\n${note}\n${optional}\n${answers?.glutenFree}\n${answers?.dairyFree}`,
 );
 
+const lineFlags = memoizeByIdentity(flagsByWording);
+
 function dietFlags({ ingredients }) {
   // Nothing was checked, which is no better than an unrecognised line.
   if (!ingredients.length) return { minStrictness: "moderate", isDairyFree: false };
-  const lines = ingredients.map((line) => lineFlags(line));
-  const rank = Math.min(...lines.map((line) => line.rank));
-  return {
-    minStrictness: STRICTNESS_LEVELS.find((level) => strictnessRank(level) === rank) ?? null,
-    isDairyFree: lines.every((line) => line.isDairyFree),
-  };
+  const lines = ingredients.map(lineFlags);
+  const worst = lines.reduce((a, b) => (b.rank < a.rank ? b : a));
+  return { minStrictness: worst.level, isDairyFree: lines.every((line) => line.isDairyFree) };
 }
 
 // Many pages state a total and nothing else.

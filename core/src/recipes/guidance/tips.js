@@ -1,6 +1,7 @@
 import tips from "../../../data/tips.json" with { type: "json" };
 import { strictnessRank } from "../../diet/strictness.js";
 import { lineageOf } from "../../foods/dictionary.js";
+import { foodsMentioned } from "../../foods/foodsMentioned.js";
 import { readFoodName } from "../../foods/readFoodName.js";
 import { wordsKey } from "../../foods/tokenize.js";
 
@@ -19,11 +20,12 @@ function wordedFor(tip, { reason }) {
   return { id: tip.id, text: (reason === "caregiver" && tip.caregiver) || tip.text };
 }
 
-/** Whether the recipe has one of a tip's `foods` (ids or groups), and a step one of its `words`. */
-function cueTestFor({ ingredients, steps }) {
+/** Whether the recipe has or makes one of a tip's `foods` (ids or groups), and says one of its `words`. */
+function cueTestFor({ title, ingredients, steps }) {
   const text = ` ${wordsKey((steps ?? []).join(" "))} `;
   const ids = ingredients
     .flatMap((line) => readFoodName(line.name).foods)
+    .concat(foodsMentioned(title ?? "").map((mention) => mention.food))
     .flatMap((food) => lineageOf(food))
     .flatMap((food) => [food.id, food.group]);
   return ({ foods, words }) =>
