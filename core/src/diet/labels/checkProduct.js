@@ -17,6 +17,7 @@ const VERDICTS = {
 
 /**
  * Judges a packaged food by its ingredient text and its tags; any of them may be missing.
+ * Text that comes without `allergenTags` is taken as pasted, and not as a database record.
  * Highlights index the given text; a gluten and a dairy highlight may cover the same words.
  * @returns {{ verdict: "likely_gluten" | "may_contain" | "unknown" | "none_found",
  *   dairy: "contains" | "may_contain" | "unknown" | "none_found", evidence: string,
@@ -26,7 +27,7 @@ const VERDICTS = {
  */
 export function checkProduct({ ingredientsText, allergenTags, tracesTags, labelTags }) {
   const isLabelled = hasGlutenFreeTag(labelTags ?? []);
-  const text = checkText(ingredientsText ?? "", isLabelled);
+  const text = checkText(ingredientsText ?? "", { isLabelled, isRecord: Boolean(allergenTags) });
   const tagSigns = [
     ...signsInTags(allergenTags ?? [], "allergens", isLabelled),
     ...signsInTags(tracesTags ?? [], "traces", isLabelled),
@@ -55,14 +56,14 @@ export function checkProduct({ ingredientsText, allergenTags, tracesTags, labelT
   };
 }
 
-function checkText(text, isLabelled) {
+function checkText(text, { isLabelled, isRecord }) {
   if (text.length > MAX_LABEL_LENGTH) {
     return { signs: [], claimsGlutenFree: false, unknownBecause: "too_long", unrecognised: [] };
   }
   const label = readLabel(text);
   const claimsGlutenFree = label.sentences.some(isGlutenFreeClaim);
   const signs = signsIn(label.terms, isLabelled || claimsGlutenFree);
-  return { signs, claimsGlutenFree, ...assessLegibility(text, label) };
+  return { signs, claimsGlutenFree, ...assessLegibility(text, label, isRecord) };
 }
 
 function dairyVerdict(evidence) {

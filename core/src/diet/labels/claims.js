@@ -3,6 +3,8 @@ import { once } from "../../memo.js";
 import { LANGUAGES, keysOf } from "./lexicon.js";
 
 const JOINS = ["and", "or", "with", "contains", "precaution"];
+const CLAIM_ROLES = ["denied", "free", "without", "certified", "vegan", "and", "or"];
+const MOST_FOODS_IN_NAME = 2;
 
 const namedSources = once(() => {
   const wordsFor = (concern) =>
@@ -25,7 +27,7 @@ export function clear(term, concern) {
 
 /** Lets "gluten-free", "sans lait" or "vegan" clear the one ingredient that it qualifies. */
 export function applyClaims({ terms, head }) {
-  if (!terms.some(concernClaimed)) return;
+  if (!terms.some(concernClaimed) || terms.some(weakensClaim)) return;
   for (const phrase of phrasesOf(terms)) {
     for (const concern of ["gluten", "dairy"]) {
       const at = phrase.findIndex((term) => concernClaimed(term) === concern);
@@ -36,6 +38,13 @@ export function applyClaims({ terms, head }) {
       for (const term of qualified) if (!namesSource(term, concern)) clear(term, concern);
     }
   }
+}
+
+// "No added gluten", "no gluten ingredients", "not vegan", "regular or gluten-free"
+function weakensClaim({ role }, at, terms) {
+  if (role === "hedge") return terms[at + 1]?.role === "vegan";
+  if (role === "or") return terms[at - 1]?.role === "filler";
+  return role === "notAdded" || (role === "heading" && at > 0);
 }
 
 // "Wheat-free" leaves barley, and "lactose-free" leaves milk.
@@ -58,19 +67,22 @@ export function phrasesOf(terms) {
 function foodsQualified(phrase, at) {
   const after = phrase.slice(at).filter(isFood);
   const looksBack = phrase[at - 1]?.role === "without" || after.length === 0;
-  return looksBack ? phrase.slice(0, at).filter(isFood) : after;
+  const nearestFirst = looksBack ? phrase.slice(0, at).filter(isFood).reverse() : after;
+  // A longer run is a list that has lost its commas.
+  return nearestFirst.length > MOST_FOODS_IN_NAME ? nearestFirst.slice(0, 1) : nearestFirst;
 }
 
 // "Oats (gluten free)"
 function headQualified(head, terms) {
-  return head?.list[0].terms === terms ? phrasesOf(head.terms).at(-1).filter(isFood) : [];
+  const isOnlyClaim = head?.list[0].terms === terms && terms.every(isClaimWord);
+  return isOnlyClaim ? phrasesOf(head.terms).at(-1).filter(isFood) : [];
 }
 
 const isFood = (term) => term.role === "food";
+const isClaimWord = (term) => CLAIM_ROLES.includes(term.role);
 
 /** Whether a sentence says nothing but that the whole product is gluten-free. */
 export function isGlutenFreeClaim(sentence) {
-  const isClaimWord = ({ role }) => ["denied", "free", "without", "and", "or"].includes(role);
   return (
     sentence.every(({ terms }) => terms.every(isClaimWord)) &&
     sentence.some(({ terms }) => terms.some((term) => concernClaimed(term) === "gluten"))

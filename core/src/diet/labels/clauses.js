@@ -1,6 +1,13 @@
 import { lexicon } from "./lexicon.js";
 
-const CLAUSE_AFTER_CUE = { precaution: "traces", contains: "statement", heading: "list" };
+const CLAUSE_AFTER_CUE = {
+  precaution: "traces",
+  contains: "statement",
+  allergenHeading: "statement",
+  heading: "list",
+};
+
+const isAmount = (term) => term.role === "amount";
 
 /**
  * Gives each term its `clause`: "list" for an ingredient, "statement" after "Contains", or "traces"
@@ -10,16 +17,19 @@ export function markClauses(sentence) {
   const clauseInside = new Map([[null, openingClause(sentence)]]);
   for (const item of sentence) {
     let clause = clauseInside.get(item.head) ?? "list";
-    for (const term of item.terms) {
-      clause = nextClause(clause, term, item);
+    item.terms.forEach((term, at) => {
+      clause = nextClause(clause, item.terms, at);
       term.clause = clause;
       if (clause !== "list") partAllergens(term);
-    }
+    });
     clauseInside.set(item.head, clause).set(item, clause);
   }
 }
 
-function nextClause(clause, term, { terms }) {
+function nextClause(clause, terms, at) {
+  const term = terms[at];
+  // "Contains 2% or less of" goes on with the ingredients.
+  if (term.role === "contains" && terms.slice(at, at + 4).some(isAmount)) return "list";
   if (term.role === "precautionAfter") return "traces";
   // "May contain milk ingredients and wheat" starts no new list.
   if (term.role === "heading" && terms.length > 1) return clause;

@@ -1,9 +1,10 @@
 import { vocabulary } from "../../foods/vocabulary.js";
-import { lexicon } from "./lexicon.js";
+import { LANGUAGES, lexicon } from "./lexicon.js";
 
+const COMPOUNDING = Object.keys(LANGUAGES).filter((code) => LANGUAGES[code].makesCompounds);
 const LINKS = ["", "s", "n", "e", "en", "er", "es", "em"];
 const LONGEST_PART = 22;
-const SHORTEST_LOOSE_PART = 5;
+const SHORTEST_LOOSE_PART = 4;
 const UNKNOWN_LETTER_COST = 10;
 
 /**
@@ -11,6 +12,11 @@ const UNKNOWN_LETTER_COST = 10;
  * unknown, and then as few pieces, as it can. An unknown stretch has no senses.
  */
 export function splitCompound(word) {
+  const splits = COMPOUNDING.map((language) => cheapestSteps(word, language));
+  return piecesAlong(splits.reduce((a, b) => (b.at(-1).cost < a.at(-1).cost ? b : a)));
+}
+
+function cheapestSteps(word, language) {
   const best = [{ cost: 0 }];
   const offer = (end, step) => {
     if (!(best[end]?.cost <= step.cost)) best[end] = step;
@@ -18,41 +24,41 @@ export function splitCompound(word) {
   for (let start = 0; start < word.length; start++) {
     const { cost } = best[start];
     offer(start + 1, { cost: cost + UNKNOWN_LETTER_COST, start, word: word[start] });
-    for (const part of partsAt(word, start)) {
+    for (const part of partsAt(word, start, language)) {
       const end = start + part.word.length;
       for (const link of LINKS.filter((letters) => word.startsWith(letters, end))) {
         offer(end + link.length, { ...part, cost: cost + (link ? 3 : 2), start });
       }
     }
   }
-  return piecesAlong(best);
+  return best;
 }
 
-function partsAt(word, start) {
+function partsAt(word, start, language) {
   const parts = [];
   for (let end = start + 2; end <= Math.min(word.length, start + LONGEST_PART); end++) {
     const part = word.slice(start, end);
-    const senses = sensesOfPart(part);
+    const senses = sensesOfPart(part, language);
     if (senses?.length > 0) parts.push({ word: part, senses });
   }
   return parts;
 }
 
-function sensesOfPart(word) {
+function sensesOfPart(word, language) {
   const { senses } = lexicon();
-  const own = senses.get(word)?.filter(canBePart);
+  const own = senses.get(word)?.filter((sense) => canBePart(sense, language));
   if (own?.length > 0 || word.length < SHORTEST_LOOSE_PART) return own;
   // A part can drop its last "e" ("Erdbeersaft"), or be a loanword ("Mascarponecreme").
-  const clipped = senses.get(`${word}e`)?.filter(({ language }) => language === "de");
-  if (clipped?.length > 0) return clipped.filter(canBePart);
-  const food = vocabulary().matchAt([{ word }], 0)?.value.food;
-  return food && [{ language: "de", role: "food", food }];
+  const clipped = senses.get(`${word}e`)?.filter((sense) => sense.language === language);
+  if (clipped?.length > 0) return clipped.filter((sense) => canBePart(sense, language));
+  const food = word.length > SHORTEST_LOOSE_PART && vocabulary().matchAt([{ word }], 0)?.value.food;
+  return food ? [{ language, role: "food", food }] : null;
 }
 
-// Only German makes compounds. Elsewhere a lost space hides only the foods that matter.
-function canBePart({ language, role, food, isAllergen }) {
+// In other languages a lost space hides only the foods that matter.
+function canBePart({ language, role, food, isAllergen }, compounding) {
   if (role === "free") return true;
-  return language === "de" ? role === "food" || role === "filler" : food && isAllergen;
+  return language === compounding ? role === "food" || role === "filler" : food && isAllergen;
 }
 
 function piecesAlong(best) {

@@ -1,14 +1,16 @@
 import { foodById } from "../../foods/dictionary.js";
+import { phrasesOf } from "./claims.js";
 import { LANGUAGES, lexicon } from "./lexicon.js";
 
-// The plants that each form can be made from, and the doubt that it leaves even then.
+const MOST_FOODS_IN_NAME = 3;
+// The kinds of plant that each form can be made from, with the doubt that each leaves even then.
 const FORMS = {
-  milled: { plants: ["starchy", "creamy", "other"], skipsFillers: true },
-  paste: { plants: ["starchy", "creamy", "other"] },
-  grain: { plants: ["starchy"] },
-  noodle: { plants: ["starchy"], leaves: "mixed-flour-dough" },
-  milk: { plants: ["creamy"] },
-  cream: { plants: ["creamy"], leaves: "plant-flavored-cream" },
+  milled: { starchy: null, creamy: null, other: null },
+  paste: { starchy: "mixed-flour-dough", creamy: null, other: null },
+  grain: { starchy: null },
+  noodle: { starchy: "mixed-flour-dough" },
+  milk: { creamy: null },
+  cream: { creamy: "plant-flavored-cream" },
 };
 
 /**
@@ -21,24 +23,36 @@ export function resolveForms({ terms }) {
     const source = neighbors(terms, at).find(
       (other) => isMadeFrom(term, other) || isGlutenGrainOf(term, other),
     );
-    if (!source) return;
-    term.food = foodById(FORMS[term.sense.form].leaves);
+    // A warning that has lost its commas: "may contain nuts milk".
+    if (!source || (term.clause !== "list" && term.sense.isAllergen && source.sense.isAllergen))
+      return;
+    term.food = foodById(FORMS[term.sense.form][plantKindOf(term, source)]);
     source.start = Math.min(source.start, term.start);
     source.end = Math.max(source.end, term.end);
   });
 }
 
-// Where a source can stand: "rice flour", "farine de riz".
+// Where a source can stand: "rice flour", "farine de riz", "farina mais".
 function neighbors(terms, at) {
   const { language, form } = terms[at].sense;
   const next = (from, step) => {
     let index = from + step;
-    while (FORMS[form].skipsFillers && terms[index]?.role === "filler") index += step;
+    while (form === "milled" && terms[index]?.role === "filler") index += step;
     return index;
   };
-  const before = LANGUAGES[language].nounStands === "last" && terms[next(at, -1)];
+  const isNounLast = LANGUAGES[language].nounStands === "last";
   const link = next(at, 1);
-  return [before, terms[link]?.role === "of" && terms[next(link, 1)]].filter(Boolean);
+  const beside = isNounLast ? terms[next(at, -1)] : form === "milled" && terms[link];
+  const isOneName = beside?.start === terms[at].start || !hasLostCommas(terms, at);
+  return [isOneName && beside, terms[link]?.role === "of" && terms[next(link, 1)]].filter(Boolean);
+}
+
+// "Sugar cocoa flour salt"
+function hasLostCommas(terms, at) {
+  const near = terms.slice(Math.max(0, at - MOST_FOODS_IN_NAME), at + MOST_FOODS_IN_NAME + 1);
+  const phrase = phrasesOf(near).find((each) => each.includes(terms[at]));
+  const starts = phrase.filter(({ role }) => role === "food").map(({ start }) => start);
+  return new Set(starts).size > MOST_FOODS_IN_NAME;
 }
 
 function isGlutenGrainOf(term, { role, food, sense }) {
@@ -47,10 +61,14 @@ function isGlutenGrainOf(term, { role, food, sense }) {
 }
 
 /** Whether `term` is a form that can be made from the plant that `source` names. */
-export function isMadeFrom({ sense }, source) {
-  if (!sense.form || source.role !== "food") return false;
+export function isMadeFrom(term, source) {
+  return plantKindOf(term, source) !== undefined;
+}
+
+function plantKindOf({ sense }, source) {
+  if (!sense.form || source.role !== "food") return undefined;
   const noun = source.words.at(LANGUAGES[sense.language].nounStands === "last" ? -1 : 0);
-  return FORMS[sense.form].plants.some((kind) => namesPlant(source, kind, [noun]));
+  return Object.keys(FORMS[sense.form]).find((kind) => namesPlant(source, kind, [noun]));
 }
 
 /** Whether a term, or one of these words of it, is a plant of this kind. */

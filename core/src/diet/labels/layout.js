@@ -1,24 +1,32 @@
-import { tokenize } from "../../foods/tokenize.js";
+import { tokenizeWholeWords } from "./brokenWords.js";
 
 const MARKUP = /&#?\w{2,8};|<\/?(?:b|i|u|p|br|em|strong|span)\b[^<>]{0,40}>/g;
+const ACCENT_ENTITY = /&([a-z])(?:acute|grave|uml|circ|tilde|cedil);/gi;
+// The bold and italic letters that social sites use.
+const STYLED_LETTER = /\ud835[\udc00-\udfff]/g;
+const SOFT_HYPHEN = "\u00ad";
+const NEW_NAME_ON_NEW_LINE = /(\b[a-z]{4,}\r?)\n(?=[A-Z][a-z])/g;
 const LONE_LINE_BREAK = /([^\r\n])(\r?\n)(?![\r\n])/g;
 const OPENERS = "([{";
 const CLOSERS = ")]}";
 const SENTENCE_ENDS = ".!?\n";
 
 /**
- * Splits a label at its punctuation into items, `{ tokens, sentence, head, list, isClosed }`.
+ * Splits a label at its punctuation into items, `{ tokens, sentence, head, list, next }`.
  * An item in brackets has the item before them as its `head`, and is in that item's `list`,
- * as are the items after its colon. `isClosed` says that its brackets, if any, were closed.
+ * as are the items after its colon. `isClosed` says that its brackets, if any, were closed,
+ * and `isAnswer` that it follows a colon or a question mark.
  */
 export function splitItems(original) {
   const text = blankOutLayout(original);
   const state = { items: [], heads: [], last: null, heading: null, sentence: 0 };
   let end = 0;
-  for (const token of tokenize(text)) {
+  for (const token of tokenizeWholeWords(text)) {
     if (!state.last || (token.pause && !isDecimalMark(text, end))) {
-      readPunctuation(text.slice(end, token.start), state);
+      const marks = text.slice(end, token.start);
+      readPunctuation(marks, state);
       startItem(state);
+      state.last.isAnswer = marks.includes(":") || marks.includes("?");
       listUnderHeading(state);
     }
     state.last.tokens.push(token);
@@ -30,11 +38,14 @@ export function splitItems(original) {
 
 // Blanks keep the offsets. Where commas part the ingredients, a line break only wraps the line.
 function blankOutLayout(original) {
-  const text = original.replace(MARKUP, (markup) =>
-    (markup === "&amp;" ? "&" : "").padEnd(markup.length),
-  );
+  const text = original
+    .replace(ACCENT_ENTITY, (entity, letter) => letter.padEnd(entity.length, SOFT_HYPHEN))
+    .replace(STYLED_LETTER, (letter) => letter.normalize("NFKD").padEnd(2, SOFT_HYPHEN))
+    .replace(MARKUP, (markup) => (markup === "&amp;" ? "&" : "").padEnd(markup.length));
   if (!text.includes("\n") || text.split(",").length < text.split("\n").length) return text;
-  return text.replace(LONE_LINE_BREAK, (match, before) => before.padEnd(match.length));
+  return text
+    .replace(NEW_NAME_ON_NEW_LINE, (match, word) => `${word.trim()},`.padEnd(match.length))
+    .replace(LONE_LINE_BREAK, (match, before) => before.padEnd(match.length));
 }
 
 function isDecimalMark(text, at) {
@@ -65,6 +76,7 @@ function closeBracket(state) {
 function startItem(state) {
   const head = state.heads.at(-1) ?? null;
   state.last = { tokens: [], sentence: state.sentence, head, list: [], isClosed: true };
+  if (state.items.length > 0) state.items.at(-1).next = state.last;
   state.items.push(state.last);
   head?.list.push(state.last);
 }

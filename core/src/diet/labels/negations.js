@@ -1,20 +1,56 @@
+import { lexicon } from "./lexicon.js";
+
+const DENIES_NEXT = ["without", "notAdded"];
+const CLAUSE_CUES = ["contains", "precaution", "heading"];
+const HEDGE_REACH = 12;
+
 const isAllergen = (term) => Boolean(term?.sense.isAllergen);
+const isCue = ({ role }) => role === "free" || DENIES_NEXT.includes(role);
+const isJoin = (term) => term?.role === "and" || term?.role === "or";
 
 /**
  * Turns the allergens that a sentence denies ("wheat-free", "sans gluten ni lait") into terms with
  * the role "denied". Only a bare allergen name beside the cue is denied, so "fat free milk" stands.
  */
 export function markNegations(sentence) {
-  const denied = [...deniedByWholeSentence(sentence), ...sentence.flatMap(deniedInItem)];
-  for (const term of denied) term.role = "denied";
+  if (!sentence.some((item) => item.terms.some(isCue))) return;
+  deniedAsList(sentence).forEach(deny);
+  sentence.forEach(denyInItem);
 }
 
-function deniedInItem({ terms }) {
-  return terms.flatMap(({ role }, at) => {
-    if (role === "free") return isAllergen(terms[at - 1]) ? terms[at - 1] : [];
-    if (role === "without") return allergensFrom(terms, at + 1);
-    return [];
+function denyInItem({ terms, next, isAnswer }) {
+  if (isRefusal(next)) {
+    if (terms.length === 1 && isAllergen(terms[0])) deny(terms[0]);
+    return;
+  }
+  terms.forEach(({ role }, at) => {
+    // In "Nuts: no Gluten: yes", the "no" answers the nuts.
+    if (at === 0 && isAnswer && next?.isAnswer) return;
+    let allergens = [];
+    if (role === "free") allergens = [terms[at - 1]].filter(isAllergen);
+    else if (DENIES_NEXT.includes(role)) allergens = allergensFrom(terms, at + 1);
+    if (allergens.length > 0) allergens.forEach(isHedged(terms, at) ? warnOf : deny);
   });
+}
+
+const deny = (term) => (term.role = "denied");
+const warnOf = (term) => (term.clause = "traces");
+
+// The answer in "Gluten: no" and in "Gluten free? No"
+function isRefusal(item) {
+  const isNo = item?.isAnswer && ["without", "hedge"].includes(item.terms[0]?.role);
+  return isNo && (item.terms.length === 1 || item.next?.isAnswer);
+}
+
+// "We cannot guarantee that this is wheat or gluten free"
+function isHedged(terms, cue) {
+  const isHedgeWord = (word) => lexicon().senses.get(word)?.[0].role === "hedge";
+  for (let at = cue - 1; at >= Math.max(0, cue - HEDGE_REACH); at--) {
+    const { role, words } = terms[at];
+    if (role === "hedge" || (role === "precaution" && isHedgeWord(words[0]))) return true;
+    if (role === "food" && !isAllergen(terms[at])) break;
+  }
+  return false;
 }
 
 // "No wheat or milk" denies both, but "pain sans gluten et lait" may list milk.
@@ -28,13 +64,16 @@ function allergensFrom(terms, from) {
 }
 
 // "Free from gluten, milk and egg" and "Wheat and dairy free", but not "Milk, lactose free".
-function deniedByWholeSentence(sentence) {
-  const terms = sentence.flatMap((item) => item.terms).filter(({ role }) => role !== "filler");
+// The list has to open its sentence, and ends at a word such as "contains".
+function deniedAsList(sentence) {
+  const words = sentence.flatMap((item) => item.terms).filter(({ role }) => role !== "filler");
+  const end = words.findIndex(({ role }) => CLAUSE_CUES.includes(role));
+  const terms = end < 0 ? words : words.slice(0, end);
   let names = [];
   if (terms[0]?.role === "without") names = terms.slice(1);
   else if (terms.at(-1)?.role === "free") names = terms.slice(0, -1);
-  const isJoin = (term) => term?.role === "and" || term?.role === "or";
   const isList = isJoin(names.at(-2)) || sentence[0].terms.at(-1)?.role === "without";
   const allergens = names.filter((term) => !isJoin(term));
-  return isList && allergens.every(isAllergen) ? allergens : [];
+  const isRefused = isRefusal(sentence.at(-1).next);
+  return isList && !isRefused && allergens.every(isAllergen) ? allergens : [];
 }

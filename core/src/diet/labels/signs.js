@@ -7,6 +7,8 @@ const LEVELS = {
   oats_uncertified: "may_contain",
 };
 const SETTLED_BY_LABEL = ["oats", "varies", "often_contaminated"];
+// A pack has to name any milk in these.
+const MILK_IS_DECLARED_IN = ["flavoring", "culture", "nisin"];
 
 /**
  * What the terms of a label say about gluten and dairy, in the order of the text.
@@ -17,11 +19,16 @@ export function signsIn(terms, isLabelledGlutenFree) {
   for (const term of terms) {
     const food = term.role === "food" ? term.food : term.sense.resembles;
     if (!food) continue;
-    const isSettled = isLabelledGlutenFree && SETTLED_BY_LABEL.includes(food.gluten);
+    const isSettled = isLabelledGlutenFree && isOnlyDoubt(food, term);
     if (food.gluten !== "none" && !isSettled) signs.push(signOf(term, food, "gluten"));
     if (food.dairy !== "none_found") signs.push(signOf(term, food, "dairy"));
   }
   return signs.filter(Boolean).sort((a, b) => a.start - b.start);
+}
+
+// A gluten-free label answers a doubt, such as an unnamed starch, but never evidence or a warning.
+function isOnlyDoubt({ gluten, group }, { clause }) {
+  return SETTLED_BY_LABEL.includes(gluten) || (group === "label-ingredients" && clause === "list");
 }
 
 function signOf(term, food, concern) {
@@ -44,13 +51,9 @@ function evidenceOf({ role, clause }, food, concern) {
   }
   const own = evidence !== "oats_uncertified" && food[REASON_FIELDS[concern]];
   const reason = own || texts[evidence];
-  // A pack has to name any milk in its cultures and flavorings.
-  const isRemark = concern === "dairy" && evidence === "may_contain" && isAdditive(food);
+  const isRemark = concern === "dairy" && MILK_IS_DECLARED_IN.includes(food.id);
   return { evidence: isRemark ? "none" : evidence, reason };
 }
-
-const isAdditive = ({ category, group }) =>
-  category === "additives" && group !== "label-ingredients";
 
 /** Signs as highlights. Where two about the same concern overlap, the graver one covers both. */
 export function toHighlights(signs) {

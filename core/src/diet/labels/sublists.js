@@ -34,9 +34,13 @@ function isExplained(term, concern, ingredients) {
   if (namesSource(term, concern) || term.food[concern].startsWith("oats")) return false;
   if (term.food[concern] !== "contains") return true;
   if (concern === "gluten") return ingredients.some(replacesWheat);
-  const main = ingredients.find((foods) => foods.at(-1).food?.id !== "water");
+  // "Ice cream (almond, vanilla)" gives flavors.
+  if (ingredients.length < 3 && !ingredients.some(isWater)) return false;
+  const main = ingredients.find((foods) => !isWater(foods));
   return Boolean(main?.some((food) => namesPlant(food, "creamy")));
 }
+
+const isWater = (foods) => foods.at(-1).food?.id === "water";
 
 // "Flour (rice)" gives a source, but "yogurt (hazelnut)" may give a flavor.
 const isPlainForm = (term) => term.sense.form === "milled";

@@ -17,9 +17,10 @@ export function hasGlutenFreeTag(labelTags) {
 export function signsInTags(tags, kind, isLabelledGlutenFree) {
   return tags
     .flatMap((tag) => signsIn(readLabel(nameOf(tag)).terms, isLabelledGlutenFree))
-    .filter(({ level }) => level !== "note")
+    .filter(({ level, evidence }) => level !== "note" || evidence === "unrecognised")
     .map(({ concern, evidence, level, reason }) => {
       const texts = reasons[concern];
+      if (evidence === "unrecognised") return { concern, evidence, level, reason: texts.unreadTag };
       if (kind === "traces") {
         return { concern, evidence: "may_contain", level: "may_contain", reason: texts.tracesTag };
       }

@@ -1,13 +1,26 @@
+import { vocabulary } from "../../foods/vocabulary.js";
 import { memoize, once } from "../../memo.js";
 import { splitCompound } from "./compoundWords.js";
 import { LANGUAGES, lexicon } from "./lexicon.js";
-import { foodResembling } from "./nearMisses.js";
+import { foodsInside, foodsMisspelled, wordsOneSlipFrom } from "./nearMisses.js";
 
 const LONGEST_WORD = 48;
 const SHORTEST_STEM = 3;
-const AMOUNT = /^\d+(g|mg|kg|ml|cl|l|oz|gr|ppm)?$/;
+const SHORTEST_RESPELLED = 5;
+const AMOUNT = /^\d+(g|mg|mcg|kg|ml|cl|l|oz|gr|ppm|kj|kcal)?$/;
 const ADDITIVE_OR_VITAMIN = /^((e|ins|sin)?\d{3,4}[a-j]?[iv]{0,3}|[bdk]\d{1,2})$/;
-const SPELLED_OUT_UMLAUT = /([aou])e/g;
+// Spelled-out umlauts, then the letters that text recognition confuses.
+const RESPELLINGS = [
+  [/([aou])e/g, "$1"],
+  [/^l|1/g, "i"],
+  [/^i|1/g, "l"],
+  [/0/g, "o"],
+  [/q/g, "g"],
+  [/rn/, "m"],
+  [/em/, "ern"],
+  [/rm/, "rn"],
+  [/vv/, "w"],
+];
 
 const inflections = once(() =>
   Object.entries(LANGUAGES).flatMap(([language, { endings }]) =>
@@ -20,37 +33,72 @@ export function readUnlistedWord({ word, start, end }) {
   return piecesOf(word).map((piece) => ({ start, end, words: [piece.word], senses: piece.senses }));
 }
 
+/** Whether the label words or the food dictionary have this word by itself. */
+export function isListed(word) {
+  return lexicon().senses.has(word) || vocabulary().matchAt([{ word }], 0) !== null;
+}
+
+/** Whether a word is listed, or can be read from listed ones. */
+export function isReadable(word) {
+  return isListed(word) || piecesOf(word).at(-1).senses[0].role !== "unknown";
+}
+
 const piecesOf = memoize((word) => {
-  if (word.length > LONGEST_WORD) return [unknown(word)];
+  if (word.length > LONGEST_WORD) return unknown(word, foodsInside(word));
   if (AMOUNT.test(word)) return [{ word, senses: [{ role: "amount" }] }];
   if (ADDITIVE_OR_VITAMIN.test(word)) return [{ word, senses: [{ role: "food" }] }];
 
-  const senses = inflectedSenses(word);
-  if (senses.length > 0) return [{ word, senses }];
-  const pieces = splitCompound(word);
+  const pieces = readParts(word);
+  if (pieces.every(isKnown) && (pieces[0].word === word || pieces.some(namesFood))) return pieces;
+  // A misspelled grain can fall into harmless parts by chance, so that is looked for first.
+  const spellings = RESPELLINGS.map(([written, meant]) => word.replace(written, meant));
+  const others = [...new Set(spellings)].filter((spelling) => spelling !== word);
+  const misspelled = [word, ...others].flatMap(foodsMisspelled);
+  if (misspelled.length > 0) return unknown(word, misspelled);
   if (pieces.every(isKnown)) return pieces;
-  const respelled = splitCompound(word.replace(SPELLED_OUT_UMLAUT, "$1"));
-  if (respelled.every(isKnown)) return respelled;
-  return partlyKnown(word, pieces);
+
+  const readings = word.length < SHORTEST_RESPELLED ? [] : others.map(readParts);
+  const respelled = readings.find((reading) => reading.every(isKnown));
+  return respelled ?? readUnknown(word, pieces);
 });
 
-function inflectedSenses(word) {
-  return inflections().flatMap(([language, ending, plainEnding]) => {
-    const stemLength = word.length - ending.length;
-    if (stemLength < SHORTEST_STEM || !word.endsWith(ending)) return [];
-    const senses = lexicon().senses.get(word.slice(0, stemLength) + plainEnding) ?? [];
-    return senses.filter((sense) => sense.language === language);
-  });
+function readUnknown(word, pieces) {
+  const inside = foodsInside(word);
+  const readings = inside.length > 0 ? [] : wordsOneSlipFrom(word).map(readParts);
+  const meant = readings.find((reading) => reading.some(namesFood)) ?? readings[0];
+  // A guess at a cue such as "without" could clear the food beside it.
+  if (meant?.[0].senses.every(({ role }) => role === "food" || role === "filler")) return meant;
+  return [...pieces.filter(isUnmistakable), ...unknown(word, inside)];
 }
 
-// "Weizen" inside an unknown word is wheat, but a short name such as "malt" can be there by chance.
-function partlyKnown(word, pieces) {
-  const named = pieces.filter((piece) => piece.senses?.some((sense) => sense.food));
-  const sure = named.filter((piece) => piece.word.length > 4 && piece.senses[0].isAllergen);
-  const stretches = pieces.filter((piece) => !isKnown(piece) && piece.word.length > 3);
-  const doubtful = [word, ...[...named, ...stretches].map((piece) => piece.word)];
-  return [...sure, unknown(word, doubtful.map(foodResembling).find(Boolean))];
+function readParts(word) {
+  const senses = lexicon().senses.get(word) ?? inflectedSenses(word);
+  return senses.length > 0 ? [{ word, senses }] : splitCompound(word);
+}
+
+function inflectedSenses(word) {
+  return inflections()
+    .filter(([, ending]) => word.endsWith(ending) && word.length - ending.length >= SHORTEST_STEM)
+    .flatMap(([language, ending, plainEnding]) => {
+      const plain = word.slice(0, word.length - ending.length) + plainEnding;
+      return (lexicon().senses.get(plain) ?? []).filter((sense) => sense.language === language);
+    });
 }
 
 const isKnown = (piece) => piece.senses;
-const unknown = (word, resembles) => ({ word, senses: [{ role: "unknown", resembles }] });
+const namesFood = (piece) => piece.senses?.some((sense) => sense.food);
+
+// "Weizen" inside an unknown word is wheat, but a short name such as "lait" can be there by chance.
+const isUnmistakable = (piece) =>
+  piece.word.length > 4 &&
+  piece.senses?.some(({ food, isAllergen, isGeneric }) => isGeneric || (food && isAllergen));
+
+function unknown(word, foods) {
+  const suspects = ["gluten", "dairy"].flatMap(
+    (concern) => foods.find((food) => food[concern] === "contains") ?? foods.slice(0, 1),
+  );
+  return (suspects.length > 0 ? [...new Set(suspects)] : [undefined]).map((resembles) => ({
+    word,
+    senses: [{ role: "unknown", resembles }],
+  }));
+}

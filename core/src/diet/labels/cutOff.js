@@ -1,0 +1,31 @@
+import { wordsStartingLike } from "./lexicon.js";
+
+// Some product databases keep only this many characters of a list.
+const TRUNCATED_LENGTHS = [254, 255, 256];
+const OPEN_ENDINGS = ":,;-";
+const OPEN_ROLES = ["and", "or", "of", "with", "contains", "precaution"];
+const ELLIPSIS = /…|\.\.\./;
+// A bracket that closes before any has opened, unless it numbers a point: "1) rice".
+const LOST_START = /^[^([{]*[^([{\d][)\]]/;
+
+/** Whether a part of the ingredient list seems to be missing. */
+export function isCutOff(text, items, isRecord) {
+  if (TRUNCATED_LENGTHS.includes(text.length)) return true;
+  if (ELLIPSIS.test(text) || LOST_START.test(text)) return true;
+  if (items.some(({ terms }) => terms.some(({ role }) => role === "more"))) return true;
+  const ending = text.trimEnd().at(-1);
+  if (ending === ".") return false;
+  if (items.some((item) => !item.isClosed)) return true;
+  // Product databases hold many whole lists with a comma in place of the full stop.
+  if (OPEN_ENDINGS.includes(ending) && !(isRecord && ending === ",")) return true;
+  return isUnfinished(items.at(-1).terms.at(-1));
+}
+
+function isUnfinished(term) {
+  if (term?.role === "unknown") {
+    const [word] = term.words;
+    return word.length === 1 || wordsStartingLike(word).some((whole) => whole.startsWith(word));
+  }
+  // A single letter is more likely a vitamin than the Italian "e" or the French "d'".
+  return OPEN_ROLES.includes(term?.role) && term.end - term.start > 1;
+}

@@ -1,0 +1,42 @@
+import { phrasesOf } from "./claims.js";
+import { LANGUAGES } from "./lexicon.js";
+
+// One unknown ingredient in a list of up to this many is too much.
+const SHORT_LIST = 8;
+const UNKNOWN_QUALIFIER_DOUBT = 0.25;
+
+const isUnknown = (term) => term.role === "unknown";
+const isFood = (term) => term.role === "food";
+
+/** Whether the unknown words in these items are too many, or too well placed, to pass over. */
+export function isMuchUnknown(items) {
+  const terms = items.flatMap((item) => item.terms).filter(({ role }) => role !== "amount");
+  if (terms.filter(isUnknown).length * 2 > terms.length) return true;
+  const ingredients = items
+    .filter((item) => !isRemark(item))
+    .flatMap((item) => phrasesOf(item.terms))
+    .map((phrase) => phrase.filter((term) => isFood(term) || isUnknown(term)))
+    .filter((name) => name.length > 0 && (name[0].clause !== "traces" || name.some(isUnknown)));
+  const doubt = ingredients.reduce((sum, name) => sum + doubtAbout(name), 0);
+  return doubt * SHORT_LIST >= ingredients.length;
+}
+
+// The species, variety or origin of a plain food: "hazelnuts (Tonda Gentile)".
+function isRemark({ head, terms }) {
+  if (!head || head.list.length > 2 || terms.some(isFood)) return false;
+  if (terms.some(({ clause }) => clause !== "list")) return false;
+  const foods = head.terms.filter(isFood);
+  const isPlain = ({ food, sense }) => !sense.isGeneric && (!food || food.gluten === "none");
+  return foods.length > 0 && foods.every(isPlain);
+}
+
+// "Zorblax dates" are likely dates, but "almond zorblax" or "zorbled cod" could be anything.
+function doubtAbout(name) {
+  if (!name.some(isUnknown)) return 0;
+  const food = name.find((term) => isFood(term) && !term.sense.isGeneric);
+  // No length of list makes up for "contains zorblax" or "zorblax protein".
+  if (!food) return name[0].clause !== "list" || name.some(isFood) ? Infinity : 1;
+  const noun = name.at(LANGUAGES[food.language]?.nounStands === "first" ? 0 : -1);
+  const isTreated = name.some((term) => isUnknown(term) && term.words[0].endsWith("ed"));
+  return isUnknown(noun) || isTreated ? 1 : UNKNOWN_QUALIFIER_DOUBT;
+}

@@ -1,0 +1,34 @@
+import { phrasesOf } from "./claims.js";
+
+const LONGEST_NAME = 4;
+
+const isDoubtful = ({ sense }) => sense.alone || sense.slipFor;
+const namesFood = (term) => term.role === "food" && !term.sense.isGeneric && !isDoubtful(term);
+const hasFood = (item) => item.terms.some(namesFood);
+
+/**
+ * Some words only describe a food when one is named, and stand for a food when none is: "rice
+ * flakes" but "wholegrain flakes", "mild chili" but "mild powder".
+ */
+export function markVagueWords(sentence) {
+  const items = sentence.filter((item) => item.terms.some(isDoubtful) && !isExplained(item));
+  if (items.length === 0) return;
+  const isList = sentence.some(hasFood);
+  for (const phrase of items.flatMap((item) => phrasesOf(item.terms))) {
+    const name = phrase.filter(({ role }) => role !== "amount");
+    const term = name.find(isDoubtful);
+    if (!term || name.length > LONGEST_NAME || name.some(namesFood)) continue;
+    if (isList || term.clause !== "list") standAlone(term);
+  }
+}
+
+// "Filling (dates, salt)", "almonds (flakes)"
+function isExplained({ head, list }) {
+  return list.some(hasFood) || (head?.list.length <= 2 && hasFood(head));
+}
+
+function standAlone(term) {
+  const { alone, slipFor } = term.sense;
+  if (alone) Object.assign(term, { role: "food", food: alone });
+  else Object.assign(term, { role: "unknown", sense: { resembles: slipFor } });
+}
