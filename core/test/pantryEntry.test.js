@@ -3,6 +3,7 @@ import { test } from "node:test";
 import {
   MAX_PANTRY_NAME,
   MAX_PANTRY_PASTE,
+  advisePantryItem,
   commonPantryItems,
   describePantryItem,
   identifyFood,
@@ -73,6 +74,19 @@ test("items get a singular key and a category", () => {
     pantryKey: "zorb",
     category: null,
   });
+});
+
+test("a label never hides gluten, and a claim never covers an exception", () => {
+  for (const text of [
+    "Breaded: cod",
+    "Battered fish: cod",
+    "Gluten-free: pasta, bread (regular)",
+    "Gluten-free: pasta, bread (not gluten-free)",
+    "Gluten-free: barley",
+  ]) {
+    const item = parsePantryEntry(text, []).items.at(-1);
+    assert.deepEqual(advisePantryItem(item, STRICT).conflicts, ["gluten"], text);
+  }
 });
 
 test("a food that is held or repeated is reported, under any of its names", () => {

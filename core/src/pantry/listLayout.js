@@ -1,6 +1,7 @@
 import words from "../../data/pantry.json" with { type: "json" };
 import { readFoodName } from "../foods/readFoodName.js";
 import { wordsKey } from "../foods/tokenize.js";
+import { once } from "../memo.js";
 
 // A piece runs to the next separator, past those in brackets or quotes and decimal commas.
 const PIECE = /(?:\([^()]*\)|"[a-z][^"]*"|\d,\d|[^,;\t•|，、])+/gi;
@@ -10,13 +11,15 @@ const SPACED_SEPARATOR = / [/+·] |([a-z]{5})\. /gi;
 const LIST_MARK = /^\s*(?:\d+[.)]\s|[a-z]\)\s|(?:[-*]\s*)?\[[ x]?\])/i;
 const PRICE = /[$£€]\s?\d+(?:[.,]\d\d)?|\d+(?:[.,]\d\d)?\s?€/g;
 
+const aisleKeys = once(() => new Set(words.aisles.map((aisle) => wordsKey(aisle))));
+
 /** Whether a text names a list or a part of one: "Weekly shop", "Fridge", "Meat & fish". */
 export function isHeading(text) {
   const key = wordsKey(text);
   const parts = key.split(" ");
   return (
     parts.every((word) => words.headingWords.includes(word)) ||
-    words.aisles.some((aisle) => wordsKey(aisle) === key) ||
+    aisleKeys().has(key) ||
     (parts.some((word) => words.titleWords.includes(word)) && !readFoodName(text).foods.length)
   );
 }
