@@ -1,5 +1,8 @@
 import { strictnessRank } from "../diet/strictness.js";
 
+/** The ratings, kindest first. */
+export const MENU_RATINGS = ["safer", "ask", "avoid"];
+
 // By rank: relaxed, moderate, strict.
 const RATINGS = {
   gluten: ["avoid", "avoid", "avoid"],

@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { STRICTNESS_LEVELS } from "../diet/strictness.js";
 
 export const MAX_SPOT_NAME = 80;
 export const MAX_SPOT_NOTE = 500;
@@ -17,4 +18,6 @@ export const safeSpotRowSchema = z.object({
     .int("unrated")
     .min(1, "unrated")
     .max(MAX_SPOT_RATING, "unrated"),
+  // The level that the rating was given at, so that it can't later pass for a stricter one.
+  strictness: z.enum(STRICTNESS_LEVELS).nullable().default(null),
 });
