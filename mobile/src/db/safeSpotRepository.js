@@ -5,4 +5,5 @@ export const safeSpotRepository = defineRepository("safeSpots", {
   name: column.plain,
   note: column.plain,
   rating: column.plain,
+  strictness: column.plain,
 });

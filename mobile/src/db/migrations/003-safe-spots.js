@@ -5,6 +5,7 @@ export default `
     name TEXT NOT NULL,
     note TEXT NOT NULL,
     rating INTEGER NOT NULL,
+    strictness TEXT,
     createdAt TEXT NOT NULL
   )
 `;
