@@ -49,6 +49,10 @@ for (const [text, names] of [
   ["I have eggs, some rice and a bit of cheese", ["eggs", "rice", "cheese"]],
   ["tortillas (corn)\n", ["corn tortillas"]],
   ["Flour:\nRice: 2 kg, eggs", ["Rice", "eggs"]],
+  [
+    "6 eggs and 2 lemons plus milk and a leek, 1 and 1/2 lb rice",
+    ["eggs", "lemons", "milk", "leek", "rice"],
+  ],
   ["fruit\n", ["fruit"]],
   ["bread, gluten-free pasta", ["bread", "gluten-free pasta"]],
   ["Nana’s  Zorblax", ["Nana’s Zorblax"]],

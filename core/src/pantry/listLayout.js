@@ -5,7 +5,8 @@ import { once } from "../memo.js";
 
 // A piece runs to the next separator, past those in brackets or quotes and decimal commas.
 const PIECE = /(?:\([^()]*\)|"[a-z][^"]*"|\d,\d|[^,;\t•|，、])+/gi;
-const LAST_COMMA = /, (?:and|&) /gi;
+// "6 eggs and 2 lemons" is two items, and "1 and 1/2 lb rice" is one.
+const JOINING_WORD = /, (?:and|&|plus) |([a-z)]) (?:(?:and|&) (?=\d)|plus (?=[a-z]))/gi;
 // A full stop after a short word ends an abbreviation: "2 tbsp. sugar".
 const SPACED_SEPARATOR = / [/+·] |([a-z]{5})\. /gi;
 const LIST_MARK = /^\s*(?:\d+[.)]\s|[a-z]\)\s|(?:[-*]\s*)?\[[ x]?\])/i;
@@ -28,7 +29,7 @@ function piecesOf(written) {
   const line = written
     .replace(LIST_MARK, "")
     .replace(PRICE, "")
-    .replace(LAST_COMMA, ",")
+    .replace(JOINING_WORD, "$1,")
     .replace(SPACED_SEPARATOR, "$1;");
   return [...line.matchAll(PIECE)].map(({ 0: piece, index }) => ({
     text: piece.replace(/^\s*"(.*)"\s*$/, "$1"),
