@@ -3,6 +3,7 @@ import { foodsMisspelled, watchedStarts } from "./nearMisses.js";
 import { isListed, isReadable } from "./unlistedWords.js";
 
 const LONGEST_GAP = 8;
+const LONGEST_PAIR = 36;
 // What text recognition, or a wrong encoding, leaves in place of a letter.
 const MISREAD_LETTERS = "|!@$€?\ufffd";
 const FOOTNOTE_MARKS = /[ºª]/g;
@@ -41,9 +42,11 @@ function pairAt(text, tokens, at) {
   const mark = gap.trim();
   const isMisread = gap.length === 1 && MISREAD_LETTERS.includes(gap);
   if (mark !== "" && mark !== "-" && !isMisread) return null;
+  const isLineEnd = mark === "-" && gap.length > 1 && (gap[0] === "-" || text[right.start] >= "a");
   const areWords = isReadable(left.word) && isReadable(right.word);
-  if (areWords && !isMisread && !(gap.length > 1 && gap[0] === "-")) return null;
+  if (areWords && !isMisread && !isLineEnd) return null;
 
+  if (right.end - left.start > LONGEST_PAIR) return null;
   const halves = [left, right].map(({ start, end }) => text.slice(start, end));
   const [{ word }, ...rest] = tokenize(halves.join(isMisread ? "1" : ""));
   const isOneWord = areWords ? isListed(word) : isReadable(word);

@@ -1,11 +1,15 @@
 import { vocabulary } from "../../foods/vocabulary.js";
+import { once } from "../../memo.js";
 import { LANGUAGES, lexicon } from "./lexicon.js";
 
 const COMPOUNDING = Object.keys(LANGUAGES).filter((code) => LANGUAGES[code].makesCompounds);
-const LINKS = ["", "s", "n", "e", "en", "er", "es", "em"];
+const LINKS = ["", "s", "n", "e", "en", "er", "es", "em", "r"];
 const LONGEST_PART = 22;
 const SHORTEST_LOOSE_PART = 4;
 const UNKNOWN_LETTER_COST = 10;
+
+// Inside an unknown stretch, a part is looked for only where a label word begins.
+const wordStarts = once(() => new Set([...lexicon().senses.keys()].map((key) => key.slice(0, 4))));
 
 /**
  * Splits a word such as "Weizenvollkornmehl" into `{ word, senses }` pieces, leaving as few letters
@@ -24,6 +28,8 @@ function cheapestSteps(word, language) {
   for (let start = 0; start < word.length; start++) {
     const { cost } = best[start];
     offer(start + 1, { cost: cost + UNKNOWN_LETTER_COST, start, word: word[start] });
+    const isAfterPart = start === 0 || best[start].senses;
+    if (!isAfterPart && !wordStarts().has(word.slice(start, start + 4))) continue;
     for (const part of partsAt(word, start, language)) {
       const end = start + part.word.length;
       for (const link of LINKS.filter((letters) => word.startsWith(letters, end))) {
@@ -47,6 +53,8 @@ function partsAt(word, start, language) {
 function sensesOfPart(word, language) {
   const { senses } = lexicon();
   const own = senses.get(word)?.filter((sense) => canBePart(sense, language));
+  // The Norwegian "øl" is beer, and looks like the end of "Olivenöl".
+  if (word.length === 2) return own?.filter((sense) => !sense.food);
   if (own?.length > 0 || word.length < SHORTEST_LOOSE_PART) return own;
   // A part can drop its last "e" ("Erdbeersaft"), or be a loanword ("Mascarponecreme").
   const clipped = senses.get(`${word}e`)?.filter((sense) => sense.language === language);

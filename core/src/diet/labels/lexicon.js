@@ -3,13 +3,17 @@ import en from "../../../data/labels/en.json" with { type: "json" };
 import es from "../../../data/labels/es.json" with { type: "json" };
 import fr from "../../../data/labels/fr.json" with { type: "json" };
 import it from "../../../data/labels/it.json" with { type: "json" };
+import nb from "../../../data/labels/nb.json" with { type: "json" };
 import properNames from "../../../data/labels/proper-names.json" with { type: "json" };
 import { foodById } from "../../foods/dictionary.js";
 import { createPhraseMatcher } from "../../foods/phraseMatcher.js";
-import { tokenize } from "../../foods/tokenize.js";
+import { wordsKey } from "../../foods/tokenize.js";
 import { once } from "../../memo.js";
 
-export const LANGUAGES = { en, fr, de, es, it };
+export const LANGUAGES = { en, fr, de, es, it, nb };
+
+const ACCENTS = /[\u0300-\u036f]/g;
+const NEEDS_TOKENIZER = /[^a-z]|s$/;
 
 /**
  * What each label word or phrase can mean. `senses` maps its words to one sense per language,
@@ -57,6 +61,7 @@ function addLanguage(senses, language) {
   defineGroups(words.slips, (id) => ({ slipFor: foodById(id) }));
   define(words.generic, { role: "food", isGeneric: true });
   define(words.nutrients, { role: "food", isNutrient: true });
+  define(words.colorings, { role: "food", isColoring: true });
   define(words.allergens, { role: "food", isAllergen: true });
   for (const [kind, lines] of Object.entries(words.plants)) {
     define(lines, { role: "food" }).forEach((sense) => (sense.plants ??= []).push(kind));
@@ -75,9 +80,7 @@ function senseFor(senses, key, language) {
 
 /** The phrases in lines of comma-separated vocabulary, each as its tokens joined by spaces. */
 export function keysOf(lines) {
-  const keys = [];
-  for (const { word, pause } of tokenize(`,${lines.join(",")}`)) {
-    keys.push(pause ? word : `${keys.pop()} ${word}`);
-  }
-  return keys;
+  // Most entries are one plain singular word, and skipping the tokenizer for those halves the time.
+  const text = lines.join(", ").toLowerCase().normalize("NFD").replace(ACCENTS, "");
+  return text.split(", ").map((entry) => (NEEDS_TOKENIZER.test(entry) ? wordsKey(entry) : entry));
 }

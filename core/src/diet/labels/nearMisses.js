@@ -1,7 +1,7 @@
 import { distance } from "fastest-levenshtein";
 import watchWords from "../../../data/labels/watch-words.json" with { type: "json" };
 import { foodById } from "../../foods/dictionary.js";
-import { once } from "../../memo.js";
+import { memoize, once } from "../../memo.js";
 import { keysOf, lexicon, wordsStartingLike } from "./lexicon.js";
 
 const LONG_WORD = 7;
@@ -28,7 +28,7 @@ export const watchedStarts = once(() => {
 });
 
 /** The gluten and milk foods that an unlisted word may be a misspelling or the start of. */
-export function foodsMisspelled(word) {
+export const foodsMisspelled = memoize((word) => {
   const letters = lettersOf(word);
   const isStartOf = (name) => word.length >= Math.min(3, name.length - 1) && name.startsWith(word);
   return foodsOf(
@@ -36,7 +36,7 @@ export function foodsMisspelled(word) {
     (each) =>
       hasFewOthers(letters, each.letters) && (isStartOf(each.name) || isNear(word, each.name)),
   );
-}
+});
 
 /** The gluten and milk foods that are named inside an unknown word, in any language. */
 export function foodsInside(word) {

@@ -14,7 +14,8 @@ const isJoin = (term) => term?.role === "and" || term?.role === "or";
  */
 export function markNegations(sentence) {
   if (!sentence.some((item) => item.terms.some(isCue))) return;
-  deniedAsList(sentence).forEach(deny);
+  const parts = [sentence, ...sentence.filter((item) => !item.isAnswer).map((item) => [item])];
+  parts.flatMap(deniedAsList).forEach(deny);
   sentence.forEach(denyInItem);
 }
 
@@ -64,7 +65,7 @@ function allergensFrom(terms, from) {
 }
 
 // "Free from gluten, milk and egg" and "Wheat and dairy free", but not "Milk, lactose free".
-// The list has to open its sentence, and ends at a word such as "contains".
+// The list has to open its sentence or item, and ends at a word such as "contains".
 function deniedAsList(sentence) {
   const words = sentence.flatMap((item) => item.terms).filter(({ role }) => role !== "filler");
   const end = words.findIndex(({ role }) => CLAUSE_CUES.includes(role));

@@ -5,7 +5,7 @@ import { sentencesOf, splitItems } from "./layout.js";
 import { markNegations } from "./negations.js";
 import { judgeByOwnList } from "./sublists.js";
 import { addTerms } from "./terms.js";
-import { markVagueWords } from "./vagueWords.js";
+import { markColorings, markVagueWords } from "./vagueWords.js";
 
 /** Reads a label into sentences of items of terms. Each step adds to what the last one marked. */
 export function readLabel(text) {
@@ -16,6 +16,7 @@ export function readLabel(text) {
   sentences.forEach(markNegations);
   items.forEach(resolveForms);
   sentences.forEach(markVagueWords);
+  items.forEach(markColorings);
   items.forEach(applyClaims);
   items.forEach(judgeByOwnList);
   return { sentences, items, terms: items.flatMap((item) => item.terms) };

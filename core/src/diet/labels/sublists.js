@@ -1,5 +1,8 @@
 import { clear, namesSource, phrasesOf } from "./claims.js";
 import { isMadeFrom, namesPlant } from "./forms.js";
+import { lexicon } from "./lexicon.js";
+
+const LONGEST_NAME = 8;
 
 const isFood = (term) => term.role === "food" && term.clause === "list";
 
@@ -15,9 +18,13 @@ export function judgeByOwnList(compound) {
     .map((phrase) => phrase.filter(isFood))
     .filter((foods) => foods.length > 0);
   if (ingredients.length === 0) return;
-  for (const term of phrasesOf(terms).at(-1)) {
+  const name = phrasesOf(terms)
+    .at(-1)
+    .filter(({ role }) => role !== "amount")
+    .slice(-LONGEST_NAME);
+  for (const term of name) {
     for (const concern of term.food ? ["gluten", "dairy"] : []) {
-      if (isExplained(term, concern, ingredients)) clear(term, concern);
+      if (isExplained(term, concern, ingredients, name.at(-1))) clear(term, concern);
     }
   }
 }
@@ -29,15 +36,23 @@ function hasOwnList({ list, isClosed, head }) {
   return !afterColon || afterColon.terms.some(isFood);
 }
 
-function isExplained(term, concern, ingredients) {
+function isExplained(term, concern, ingredients, noun) {
   if (ingredients.length === 1) return isMadeFrom(term, ingredients[0][0]) && isPlainForm(term);
   if (namesSource(term, concern) || term.food[concern].startsWith("oats")) return false;
   if (term.food[concern] !== "contains") return true;
   if (concern === "gluten") return ingredients.some(replacesWheat);
   // "Ice cream (almond, vanilla)" gives flavors.
   if (ingredients.length < 3 && !ingredients.some(isWater)) return false;
+  if (isOnlyUsuallyDairy(term, noun)) return true;
   const main = ingredients.find((foods) => !isWater(foods));
   return Boolean(main?.some((food) => namesPlant(food, "creamy")));
+}
+
+// "Pesto" and "cream filling" are recipes, while "cream" and "milk chocolate" are milk.
+function isOnlyUsuallyDairy(term, noun) {
+  const isDairyWord = (word) => lexicon().senses.get(word)?.[0].food?.category === "dairy";
+  if (term.food.category !== "dairy") return !term.words.some(isDairyWord);
+  return term.sense.form === "cream" && noun !== term && noun.sense.alone?.id === "unnamed-part";
 }
 
 const isWater = (foods) => foods.at(-1).food?.id === "water";

@@ -1,4 +1,4 @@
-import { phrasesOf } from "./claims.js";
+import { clear, phrasesOf } from "./claims.js";
 
 const LONGEST_NAME = 4;
 
@@ -24,7 +24,19 @@ export function markVagueWords(sentence) {
 
 // "Filling (dates, salt)", "almonds (flakes)"
 function isExplained({ head, list }) {
-  return list.some(hasFood) || (head?.list.length <= 2 && hasFood(head));
+  return (
+    list.some((item) => hasFood(item) || item.list.length > 0) ||
+    (head?.list.length <= 2 && hasFood(head))
+  );
+}
+
+/** Caramel is only burnt sugar where it is given as a color: "colorant : caramel". */
+export function markColorings({ terms, list, head }) {
+  if (!terms.at(-1)?.sense.isColoring) return;
+  const named = list.filter((item, at) => at === 0 || item.head !== head);
+  for (const term of named.flatMap((item) => item.terms)) {
+    if (term.food?.id === "unspecified-caramel") clear(term, "dairy");
+  }
 }
 
 function standAlone(term) {
