@@ -1,3 +1,3 @@
 export * from "./barcodes.js";
 export * from "./lookupInput.js";
-export * from "./foodsOnPacks.js";
+export * from "./packs/foodsOnPacks.js";
