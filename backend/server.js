@@ -1,54 +1,20 @@
 #!/usr/bin/env node
-import { once } from "node:events";
-import { existsSync } from "node:fs";
-import path from "node:path";
-import { createApp } from "./src/app.js";
-import { loadEnvironment } from "./src/config/envFile.js";
-import { createLogger } from "./src/config/logger.js";
-import { readSettings } from "./src/config/settings.js";
-import { openContext } from "./src/context.js";
+import { USAGE } from "./src/commands/usage.js";
 
-const SHUTDOWN_GRACE_MS = 8000;
+const [command, ...args] = process.argv.slice(2);
 
-async function warnOfGaps({ settings, logger }) {
-  if (!existsSync(path.join(settings.webDir, "index.html"))) {
-    logger.warn(`No web build in ${settings.webDir}, so only the API is served.`);
-  }
-}
-
-/** Lets requests under way finish, then closes every connection. */
-async function drain(server) {
-  server.close();
-  // A keep-alive connection turns idle only once its last answer is sent.
-  const idle = setInterval(() => server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await once(server, "close");
-  clearInterval(idle);
-  clearTimeout(deadline);
-}
-
-async function serve() {
-  const settings = readSettings(loadEnvironment());
-  const context = await openContext(settings, createLogger(settings));
-  await warnOfGaps(context);
-
-  const server = createApp(context).listen(settings.port, settings.host);
-  // Longer than a proxy's usual 60 s, so that it never reuses a connection we are closing.
-  server.keepAliveTimeout = 65_000;
-  server.requestTimeout = 120_000;
-  await once(server, "listening");
-  // The listeners stay on, because npm passes on a Ctrl-C that the terminal has already sent.
-  const stopAsked = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
-  console.log(`Gluten-Free Companion is running at http://localhost:${server.address().port}`);
-
-  await stopAsked;
-  await drain(server);
-  await context.close();
-}
-
-try {
-  await serve();
-} catch (error) {
-  console.error(`The server can't run: ${error.message || error.code}`);
-  process.exit(1);
+if (command === undefined) {
+  const { serve } = await import("./src/commands/serve.js");
+  await serve().catch((error) => {
+    console.error(`The server can't run: ${error.message || error.code}`);
+    process.exit(1);
+  });
+} else if (command === "products:load") {
+  const { loadProductsCommand } = await import("./src/commands/loadProducts.js");
+  await loadProductsCommand(args);
+} else if (command === "--help" || command === "-h") {
+  console.log(USAGE);
+} else {
+  console.error(`There is no command "${command}".\n\n${USAGE}`);
+  process.exitCode = 2;
 }

@@ -13,7 +13,7 @@ const SQLITE_SEARCH = [
   // A row's id is its rank above its barcode's 47 bits, so the index gives the best matches first
   // and a search for a common word stops after one page of them.
   `create virtual table product_search using fts5(
-    words, content = '', contentless_delete = 1, detail = none, tokenize = ascii, prefix = '3 4'
+    words, content = '', contentless_delete = 1, detail = none, tokenize = ascii, prefix = '1 2 3 4'
   )`,
   `create trigger products_unindex after update on products
     when old.words <> new.words or old.search_rank <> new.search_rank

@@ -15,6 +15,13 @@ function postgresConfig(connectionString) {
   };
 }
 
+/** Knex prepares its SQL anew for each query, which costs as much as a product lookup itself. */
+function reuseStatements(connection) {
+  const statements = new Map();
+  const prepare = connection.prepare.bind(connection);
+  connection.prepare = (sql) => statements.get(sql) ?? statements.set(sql, prepare(sql)).get(sql);
+}
+
 function sqliteConfig(dataDir) {
   // The folder holds password hashes and the signing secret.
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -27,6 +34,7 @@ function sqliteConfig(dataDir) {
         // WAL lets the server read while the product loader writes.
         connection.pragma("journal_mode = WAL");
         connection.pragma("foreign_keys = ON");
+        reuseStatements(connection);
         done();
       },
     },

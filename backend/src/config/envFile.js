@@ -1,8 +1,7 @@
-import path from "node:path";
 import dotenv from "dotenv";
 
-/** The process's environment, with gaps filled from backend/.env. */
+/** The process's environment, with gaps filled from .env in the current folder. */
 export function loadEnvironment() {
-  dotenv.config({ path: path.resolve(import.meta.dirname, "../../.env"), quiet: true });
+  dotenv.config({ quiet: true });
   return process.env;
 }

@@ -7,8 +7,7 @@ async function bestMatch(db, text) {
   return best && { ...best, otherMatches };
 }
 
-async function explainMiss(db, barcode) {
-  if (!(await hasProducts(db))) return "No products have been loaded on this server.";
+function explainMiss(barcode) {
   if (!barcode) return "No product matches that search.";
   return hasValidCheckDigit(barcode)
     ? "No product has that barcode."
@@ -20,7 +19,9 @@ export function lookUpProduct({ db }) {
     const { barcode, q } = req.input;
     if (!barcode && !q) throw new ApiError(400, "query_required", "Give either barcode or q.");
     const product = barcode ? await productByBarcode(db, barcode) : await bestMatch(db, q);
-    if (!product) throw new ApiError(404, "product_not_found", await explainMiss(db, barcode));
-    res.json(product);
+    if (product) return res.json(product);
+    throw (await hasProducts(db))
+      ? new ApiError(404, "product_not_found", explainMiss(barcode))
+      : new ApiError(404, "no_products", "No products have been loaded on this server.");
   };
 }

@@ -1,11 +1,11 @@
 import { isPostgres } from "../../config/database.js";
-import { barcodeForms } from "../../core.js";
+import { barcodeForms, wordsKey } from "../../core.js";
 import * as postgres from "./postgres.js";
-import { fromRow, searchWords, toRow } from "./rows.js";
+import { fromRow, toRow } from "./rows.js";
+import { queryWords } from "./searchWords.js";
 import * as sqlite from "./sqlite.js";
 
 const MAX_MATCHES = 20;
-const MIN_PREFIX = 3;
 
 const dialectOf = (db) => (isPostgres(db) ? postgres : sqlite);
 
@@ -13,6 +13,14 @@ export const hasProducts = async (db) => Boolean(await db("products").first("bar
 
 /** Saves products with distinct barcodes, all or none. Gives how many weren't older than ours. */
 export const saveProducts = (db, products) => dialectOf(db).save(db, products.map(toRow));
+
+/** Empties an older record's ingredients, so that its verdict can no longer be an all-clear. */
+export function forgetOlderIngredients(db, { barcode, modifiedAt }) {
+  return db("products")
+    .where("barcode", Number(barcode))
+    .whereRaw("coalesce(modified_at < ?, true)", [modifiedAt])
+    .update({ ingredients_text: "" });
+}
 
 /** Compacts the search index after a load. */
 export const tuneProductSearch = (db) => dialectOf(db).tune(db);
@@ -27,15 +35,14 @@ export async function productByBarcode(db, barcode) {
 
 /** Products whose name or brand has every word, best first. The last word may be unfinished. */
 export async function searchProducts(db, text) {
-  const words = searchWords(text);
+  const { words, lastAsTyped } = queryWords(text);
   if (words.length === 0) return [];
-  const search = (lastIsPrefix) =>
-    dialectOf(db).search(db, words, { lastIsPrefix, limit: MAX_MATCHES });
+  const search = (terms) => dialectOf(db).search(db, terms, MAX_MATCHES);
 
-  const whole = await search(false);
-  const hasRoom = whole.length < MAX_MATCHES && words.at(-1).length >= MIN_PREFIX;
-  const begun = hasRoom ? await search(true) : [];
-  const named = whole.filter((row) => searchWords(row.name).join() === words.join());
+  const whole = await search({ words });
+  const hasRoom = whole.length < MAX_MATCHES;
+  const begun = hasRoom ? await search({ words: words.slice(0, -1), prefix: lastAsTyped }) : [];
+  const named = whole.filter((row) => wordsKey(row.name) === words.join(" "));
   const distinct = new Map([...named, ...whole, ...begun].map((row) => [row.barcode, row]));
   return [...distinct.values()].slice(0, MAX_MATCHES).map(fromRow);
 }

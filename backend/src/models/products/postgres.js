@@ -7,9 +7,10 @@ export async function save(db, rows) {
   return (await db.raw(UPSERT, [JSON.stringify(rows)])).rowCount;
 }
 
-export function search(db, words, { lastIsPrefix, limit }) {
+export function search(db, { words, prefix }, limit) {
+  const terms = [...new Set(words)].concat(prefix ? `${prefix}:*` : []);
   return db("products")
-    .whereRaw("words @@ ?::tsquery", [words.join(" & ") + (lastIsPrefix ? ":*" : "")])
+    .whereRaw("words @@ ?::tsquery", [terms.join(" & ")])
     .orderBy(["search_rank", "barcode"])
     .limit(limit);
 }

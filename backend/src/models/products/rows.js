@@ -1,4 +1,5 @@
-import { normalizeBarcode, wordsKey } from "../../core.js";
+import { normalizeBarcode } from "../../core.js";
+import { wordForms } from "./searchWords.js";
 
 export const DETAIL_COLUMNS = [
   "name",
@@ -16,9 +17,6 @@ export const UNLESS_OLDER = `
   set ${DETAIL_COLUMNS.map((column) => `${column} = excluded.${column}`).join(", ")}
   where coalesce(excluded.modified_at >= products.modified_at, true)`;
 
-/** Folded, singular words of letters and digits only, so none can be search syntax. */
-export const searchWords = (text) => [...new Set(wordsKey(text).match(/[\p{L}\p{N}]{1,40}/gu))];
-
 /** Lowest first: the shortest name, then one with ingredients, then the most scanned. */
 function searchRank(nameWords, { ingredientsText, scans }) {
   const length = Math.min(nameWords.length || Infinity, 20);
@@ -27,7 +25,7 @@ function searchRank(nameWords, { ingredientsText, scans }) {
 }
 
 export function toRow(product) {
-  const nameWords = searchWords(product.name);
+  const nameWords = wordForms(product.name);
   return {
     barcode: Number(product.barcode),
     name: product.name,
@@ -36,7 +34,7 @@ export function toRow(product) {
     tags: JSON.stringify([product.allergenTags, product.tracesTags, product.labelTags]),
     modified_at: product.modifiedAt,
     search_rank: searchRank(nameWords, product),
-    words: [...nameWords, ...searchWords(product.brand)].join(" "),
+    words: [...new Set([...nameWords, ...wordForms(product.brand)].flat())].join(" "),
   };
 }
 

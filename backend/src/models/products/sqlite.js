@@ -1,5 +1,8 @@
+import { setTimeout } from "node:timers/promises";
 import { DETAIL_COLUMNS, UNLESS_OLDER } from "./rows.js";
 
+const MERGE_PAGES = 500;
+const MERGE_PAUSE_MS = 20;
 const COLUMNS = ["barcode", ...DETAIL_COLUMNS];
 
 const UPSERT = `
@@ -30,9 +33,19 @@ export function save(db, rows) {
   });
 }
 
-export function search(db, words, { lastIsPrefix, limit }) {
-  const query = words.map((word) => `"${word}"`).join(" ") + (lastIsPrefix ? "*" : "");
-  return db.raw(SEARCH, [query, limit]);
+export function search(db, { words, prefix }, limit) {
+  const terms = [...new Set(words)].map((word) => `"${word}"`).concat(prefix ? `"${prefix}"*` : []);
+  return db.raw(SEARCH, [terms.join(" "), limit]);
 }
 
-export const tune = (db) => db("product_search").insert({ product_search: "optimize" });
+/** In short steps, since FTS5's "optimize" would lock a running server's writes out for seconds. */
+export async function tune(db) {
+  const changes = async () => (await db.raw("select total_changes() as count"))[0].count;
+  // A negative count of pages starts a full merge, and a step that changes under two rows ends it.
+  for (let pages = -MERGE_PAGES; ; pages = MERGE_PAGES) {
+    const before = await changes();
+    await db.raw(`insert into product_search (product_search, rank) values ('merge', ${pages})`);
+    if ((await changes()) - before < 2) return;
+    await setTimeout(MERGE_PAUSE_MS);
+  }
+}

@@ -20,7 +20,7 @@ function parseObject(text) {
   }
 }
 
-/** Each row of a CSV or JSONL export as `{ line, fields }`, or `{ line, skip }` with the reason. */
+/** Each row of a CSV or JSONL export as `{ line, fields }`. A faulty row has a reason in `skip`. */
 export async function* exportRecords(source) {
   const lines = exportLines(source);
   let line = 0;

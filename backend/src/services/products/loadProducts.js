@@ -1,28 +1,12 @@
-import { saveProducts, tuneProductSearch } from "../../models/products/index.js";
+import {
+  forgetOlderIngredients,
+  saveProducts,
+  tuneProductSearch,
+} from "../../models/products/index.js";
 import { exportRecords } from "./exportRecords.js";
 import { productFrom } from "./productFrom.js";
 
 const BATCH_SIZE = 2000;
-
-export const LOAD_COMMAND =
-  "npm run products:load -- " +
-  "https://static.openfoodfacts.org/data/en.openfoodfacts.org.products.csv.gz";
-
-/** "US", "United States" and "en:united-states" all give the last. */
-function countryTag(country) {
-  const regions = new Intl.DisplayNames("en", { type: "region" });
-  const name = /^[a-z]{2}$/i.test(country) ? regions.of(country.toUpperCase()) : country;
-  const plain = name
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/^en:|\p{M}/gu, "");
-  return `en:${plain.replace("&", "and").replace(/[^a-z]+/g, "-")}`;
-}
-
-function countryFilter(countries) {
-  const tags = countries.map((country) => countryTag(country.trim()));
-  return (product) => tags.length === 0 || tags.some((tag) => product.countryTags.includes(tag));
-}
 
 function noteSkip({ skipped }, reason, line) {
   if (!skipped.has(reason)) skipped.set(reason, { count: 0, firstLine: line });
@@ -55,17 +39,26 @@ function batchWriter(db, tally) {
  * Streams an Open Food Facts export into the database. Each batch is one transaction, so a load can
  * be stopped at any moment and run again. Gives the tally that `onProgress` sees after every row.
  */
-export async function loadProducts(db, source, { countries = [], onProgress } = {}) {
-  const tally = { rows: 0, saved: 0, superseded: 0, elsewhere: 0, skipped: new Map() };
-  const isWanted = countryFilter(countries);
+export async function loadProducts(db, source, { countryTags = [], onProgress } = {}) {
+  const counts = { rows: 0, saved: 0, superseded: 0, elsewhere: 0 };
+  const tally = { ...counts, skipped: new Map(), unseenCountries: new Set(countryTags) };
   const writer = batchWriter(db, tally);
 
+  function isWanted(product) {
+    const soldIn = countryTags.filter((tag) => product.countryTags.includes(tag));
+    for (const tag of soldIn) tally.unseenCountries.delete(tag);
+    return countryTags.length === 0 || soldIn.length > 0;
+  }
+
   for await (const record of exportRecords(source)) {
-    const { product, skip } = record.skip ? record : productFrom(record.fields);
+    const { product, skip: fault } = productFrom(record.fields ?? {});
+    const skip = record.skip ?? fault;
     tally.rows += 1;
     if (skip) noteSkip(tally, skip, record.line);
     else if (isWanted(product)) await writer.add(product);
     else tally.elsewhere += 1;
+    // The row that can't be read may be the one that says the recipe has changed.
+    if (skip && product) await forgetOlderIngredients(db, product);
     onProgress?.(tally);
   }
   await writer.flush();

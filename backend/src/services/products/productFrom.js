@@ -1,12 +1,13 @@
 import { decodeHTMLStrict } from "entities";
 import { normalizeBarcode } from "../../core.js";
+import { ingredientsText } from "./ingredientsText.js";
 
 const translated = (field) => [
   field,
   ...["en", "fr", "de", "es", "it"].map((language) => `${field}_${language}`),
 ];
 
-/** Where the exports keep each value. The first field that is filled in is taken. */
+/** Where the exports keep each value, best first. Warnings are gathered from all of them. */
 export const FIELDS = {
   barcode: ["code"],
   name: [...translated("product_name"), "abbreviated_product_name", "generic_name"],
@@ -23,68 +24,66 @@ const FIELD_ENTRIES = Object.entries(FIELDS);
 
 const MAX_NAME_LENGTH = 300;
 const MAX_EVIDENCE_LENGTH = 50_000;
-// Some sources cut their lists here, and the verdict knows such a text by its length.
-const CUT_LENGTHS = [254, 255, 256];
 
-const isFilled = (value) =>
-  typeof value === "string" ? value.trim() !== "" : value != null && value.length !== 0;
 const isScalar = (value) => typeof value === "string" || typeof value === "number";
 const isReadable = (value) => (Array.isArray(value) ? value.every(isScalar) : isScalar(value));
 
-/** Every value as text that both databases can store, or null if one is of an unknown shape. */
+/** Each value's filled-in fields, as texts that both databases can store. */
 function textsOf(fields) {
-  const texts = {};
+  const texts = { hasOddField: false };
   for (const [key, names] of FIELD_ENTRIES) {
-    const source = names.find((name) => isFilled(fields[name]));
-    const value = source ? fields[source] : "";
-    if (!isReadable(value)) return null;
-    texts[key] = String(value).replaceAll("\0", " ").toWellFormed();
+    texts[key] = [];
+    for (const name of names) {
+      const value = fields[name] ?? "";
+      if (!isReadable(value)) texts.hasOddField = true;
+      else if (String(value).trim()) texts[key].push(storable(String(value)));
+    }
   }
   return texts;
 }
 
-const tagsIn = (text) =>
-  decodeHTMLStrict(text)
-    .split(",")
-    .map((tag) => tag.trim())
-    .filter(Boolean);
-const countIn = (text) => (/^\s*\d{1,15}(\.0+)?\s*$/.test(text) ? Number(text) : null);
-const nameIn = (text) =>
+const storable = (text) => text.replaceAll("\0", " ").toWellFormed();
+const countIn = ([text]) => (/^\s*\d{1,15}(\.0+)?\s*$/.test(text) ? Number(text) : null);
+const nameIn = ([text = ""]) =>
   decodeHTMLStrict(text).replace(/\s+/g, " ").trim().slice(0, MAX_NAME_LENGTH).toWellFormed();
 
-function ingredientsIn(text) {
-  const mayBeCut = CUT_LENGTHS.includes(text.length) || CUT_LENGTHS.includes(text.trim().length);
-  return mayBeCut ? text : decodeHTMLStrict(text).trim();
+function tagsIn(lists) {
+  const tags = decodeHTMLStrict(lists.join()).split(",");
+  return [...new Set(tags.map((tag) => tag.trim()))].filter(Boolean);
+}
+
+function faultIn({ hasOddField, name, ingredients, allergens, traces, labels }) {
+  const evidence = [...ingredients, ...allergens, ...traces].join("");
+  if (hasOddField) return "a field that is neither text nor a list of texts";
+  if (!evidence && name.length === 0) return "no name, ingredients or allergens";
+  if (evidence.includes("\uFFFD")) return "damaged letters (the file must be UTF-8)";
+  if (evidence.length + labels.join().length > MAX_EVIDENCE_LENGTH) {
+    return "over 50,000 characters of ingredients and tags";
+  }
+  return undefined;
 }
 
 /**
- * One export row as `{ product }`, or `{ skip }` with the reason. Evidence is kept whole or the row
- * is left out: an unknown product is harmless, and one that lost a warning is not.
+ * One export row as `{ product, skip }`, where `skip` is a reason to leave it out. Evidence is kept
+ * whole or not at all: an unknown product is harmless, and one that lost a warning is not.
  */
 export function productFrom(fields) {
   const texts = textsOf(fields);
-  if (!texts) return { skip: "a field that is neither text nor a list of texts" };
-  const barcode = normalizeBarcode(texts.barcode);
+  const barcode = normalizeBarcode(texts.barcode.join());
   if (!barcode) return { skip: "no barcode of up to 14 digits" };
 
-  const evidence = texts.ingredients + texts.allergens + texts.traces;
-  if (!evidence && !texts.name) return { skip: "no name, ingredients or allergens" };
-  if (evidence.includes("\uFFFD")) return { skip: "damaged letters (the file must be UTF-8)" };
-  if (evidence.length + texts.labels.length > MAX_EVIDENCE_LENGTH) {
-    return { skip: "over 50,000 characters of ingredients and tags" };
-  }
-
+  const skip = faultIn(texts);
   const product = {
     barcode,
     name: nameIn(texts.name),
     brand: nameIn(texts.brand),
-    ingredientsText: ingredientsIn(texts.ingredients),
+    ingredientsText: skip ? "" : ingredientsText(texts.ingredients),
     allergenTags: tagsIn(texts.allergens),
     tracesTags: tagsIn(texts.traces),
     labelTags: tagsIn(texts.labels),
-    countryTags: tagsIn(texts.countries.toLowerCase()),
+    countryTags: tagsIn(texts.countries).map((tag) => tag.toLowerCase()),
     modifiedAt: countIn(texts.modifiedAt),
     scans: countIn(texts.scans) ?? 0,
   };
-  return { product };
+  return { product, skip };
 }

@@ -62,11 +62,11 @@ async function* quotedRows(lines, delimiter) {
 }
 
 function readRow(cells, width, columns) {
-  if (cells.length !== width) return { skip: "more or fewer cells than the header" };
   const fields = {};
-  for (const [index, name] of columns) fields[name] = unquote(cells[index]);
+  for (const [index, name] of columns) fields[name] = unquote(cells[index] ?? "");
+  if (cells.length !== width) return { fields, skip: "more or fewer cells than the header" };
   const isInPlace = LANDMARKS.every(([name, fits]) => fits(fields[name]?.trim() ?? ""));
-  return isInPlace ? { fields } : { skip: "cells in the wrong columns" };
+  return isInPlace ? { fields } : { fields, skip: "cells in the wrong columns" };
 }
 
 export async function* tableRecords(lines, { delimiter, names }, headerLine) {
