@@ -2,6 +2,7 @@ import { readFoodName } from "../foods/readFoodName.js";
 import { worstBy } from "../foods/severity.js";
 import { withAnswers } from "./answers.js";
 import { foodsAddedBy, qualifierIn } from "./noteEvidence.js";
+import { subjectOf } from "./question.js";
 import { shownNameFor } from "./shownName.js";
 import { adviceFor } from "./strictness.js";
 
@@ -18,7 +19,7 @@ const UNRECOGNISED = {
  *   reason: string | null, dairyReason: string | null, shownName: string, conflicts: string[] }}
  */
 export function adviseIngredient(name, profile, answers) {
-  return adviseLine({ name, answers }, profile);
+  return adviseLine({ name: subjectOf(name), answers }, profile);
 }
 
 /** `adviseIngredient` for a recipe line, heeding its answers and what its note says. */

@@ -9,7 +9,7 @@ const LONGEST_CUE = 3;
 /** The foods, and words such as "breaded", that a line's note adds to what its name says. */
 export function foodsAddedBy(note, name) {
   const tokens = tokenize(note);
-  const nameWords = tokenize(name).map(({ word }) => word);
+  const nameWords = new Set(tokenize(name).map(({ word }) => word));
   return mentionsIn(tokens)
     .filter((mention) => isAddition(mention, tokens, nameWords))
     .map(({ food }) => food);
@@ -38,6 +38,6 @@ function isAddition({ from, to }, tokens, nameWords) {
   if (to - from > 1) return true;
   const { word } = tokens[from];
   // "Rice noodles, soak the noodles" names no second food, and "almonds, toast first" names none.
-  if (nameWords.includes(word) && follows(cues.sameFood)) return false;
+  if (nameWords.has(word) && follows(cues.sameFood)) return false;
   return !cues.verbs.includes(word) || follows(cues.served);
 }

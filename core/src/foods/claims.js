@@ -18,14 +18,18 @@ export function claimsOf(terms) {
 function holds(concern, terms) {
   const at = terms.findIndex(({ kind }) => CLAIM_KINDS[concern].includes(kind));
   if (at < 0 || terms.some((term) => namesSource(term, concern))) return false;
-  // "Gluten-free if needed" promises nothing, and nor might an unknown word: "almost gluten-free".
-  if (terms.some(({ kind }) => kind === "hedge") || terms[at - 1]?.kind === "unknown") return false;
-  const qualifiesWhatFollows = terms.slice(at).some(({ food }) => food);
+  const nextFoodAt = terms.findIndex(({ food }, index) => food && index > at);
+  // "Pasta, gluten-free if needed" promises nothing, unlike "gluten-free pasta, if needed".
+  const reach = nextFoodAt < 0 ? terms : terms.slice(0, nextFoodAt);
+  if (reach.some(({ kind }) => kind === "hedge")) return false;
+  // An unknown word might undo the claim: "almost gluten-free".
+  if (terms[at - 1]?.kind === "unknown") return false;
   const followsConcern = terms.slice(0, at).some(({ food }) => food?.[concern] === "contains");
-  return !(qualifiesWhatFollows && followsConcern);
+  return !(nextFoodAt >= 0 && followsConcern);
 }
 
-// No claim clears a gluten grain or a milk protein that is named outright.
-function namesSource({ food, tokens }, concern) {
+// No claim clears a gluten grain or a milk protein that is named outright, or a warning.
+function namesSource({ kind, food, tokens }, concern) {
+  if (kind === "trace") return food[concern] === "may_contain";
   return Boolean(food) && tokens.some(({ word }) => sources[concern].includes(word));
 }

@@ -103,5 +103,6 @@ function toFood(entry, category, group) {
     staple: entry.staple,
     flavored: entry.flavored,
     gives: entry.gives,
+    oatVersions: entry.oatVersions,
   };
 }

@@ -2,6 +2,9 @@ import { memoize } from "../memo.js";
 import { readPart } from "./readPart.js";
 import { splitName } from "./splitName.js";
 
+/** Only this many characters of a name are read. What follows them counts as unknown. */
+export const MAX_NAME_LENGTH = 500;
+
 /**
  * Reads an ingredient's name. Any one of `alternatives` ("A or B") will do. Each of them, and the
  * reading as a whole, has `{ food, foods, glutenFree, dairyFree, unknownWords, key }`: `foods` is
@@ -9,7 +12,10 @@ import { splitName } from "./splitName.js";
  * `parts` has the same for each thing named, with its `start` in the name. Results are shared.
  */
 export const readFoodName = memoize((name) => {
-  const parts = splitName(name).map(({ terms, joint, start, sharesNoun }) => ({
+  const pieces = splitName(name.slice(0, MAX_NAME_LENGTH));
+  if (name.length > MAX_NAME_LENGTH)
+    pieces.push({ terms: [], joint: "and", start: MAX_NAME_LENGTH });
+  const parts = pieces.map(({ terms, joint, start, sharesNoun }) => ({
     ...readPart(terms),
     joint,
     start,

@@ -1,21 +1,25 @@
 import { claimsOf } from "./claims.js";
+import { combine } from "./combine.js";
 import { foodById, lineageOf } from "./dictionary.js";
+import { withDoubts } from "./doubts.js";
 import { freeFromForm } from "./freeFrom.js";
-import { worstBy } from "./severity.js";
-import { wordsKey } from "./tokenize.js";
+import { isWorse } from "./severity.js";
+import { tokenize } from "./tokenize.js";
+import { readTerms } from "./vocabulary.js";
 
 const ANIMAL_CATEGORIES = ["meat", "seafood"];
-const PLAIN_CATEGORIES = ["produce", "spices", "oils"];
+const CLEAR = { gluten: "none", dairy: "none_found" };
 
 /**
  * Reads terms that name one thing. `food` is null unless every word is accounted for; `evidence`
  * holds whatever is known either way, so that wheat stays wheat beside an unknown word.
  */
-export function readPart(terms) {
-  const claims = claimsOf(terms);
-  const foods = withoutBroader(ofKind(terms, "food").map((term) => term.food));
+export function readPart(written) {
+  const claims = claimsOf(written);
+  const terms = withDoubts(written);
+  const foods = withoutBroader(ofKind(terms, "food").map(({ food }) => rejoined(food, terms)));
   const modifiers = [
-    ...ofKind(terms, "carrier").map((term) => term.food),
+    ...ofKind(terms, "carrier", "trace").map((term) => term.food),
     ...impliedModifiers(terms, foods),
   ];
   const unknownWords = wordsOf(ofKind(terms, "unknown"));
@@ -40,11 +44,31 @@ function wordsOf(terms) {
   return terms.flatMap(({ tokens }) => tokens.map(({ word }) => word));
 }
 
-// "Penne pasta" and "cheddar cheese" each name one food.
+// A name whose words were parted keeps its warning: "beans, baked", "smoked firm tofu".
+function rejoined(food, terms) {
+  // Tamari stands in for soy sauce, but "light tamari" is not light soy sauce.
+  const nouns = lineageOf(food).filter((noun) => noun === food || !isWorse(noun, CLEAR));
+  for (const { tokens } of ofKind(terms, "descriptor")) {
+    for (const { name } of nouns) {
+      const [{ food: joined }, ...rest] = readTerms([...tokens, ...tokenize(name)]);
+      if (joined && rest.length === 0 && isWorse(joined, food) && !isWorse(food, joined))
+        return joined;
+    }
+  }
+  return food;
+}
+
+// "Penne pasta" and "cheddar cheese" each name one food, but "milk almond milk" names two.
 function withoutBroader(foods) {
   const distinct = [...new Set(foods)];
   return distinct.filter(
-    (food) => !distinct.some((other) => other !== food && lineageOf(other).includes(food)),
+    (food, at) =>
+      !distinct.some(
+        (other, otherAt) =>
+          other !== food &&
+          lineageOf(other).includes(food) &&
+          (otherAt < at || !isWorse(food, other)),
+      ),
   );
 }
 
@@ -58,45 +82,4 @@ function impliedModifiers(terms, foods) {
     return [{ ...foodById("meat-substitute"), name: "meatless" }];
   }
   return [];
-}
-
-/** The one food that several known words name, or null if together they could be anything. */
-function combine(modifiers, foods) {
-  const noun = foods.at(-1);
-  if (!noun) return null;
-  const pieces = [...modifiers, ...foods];
-  if (pieces.length === 1) return noun;
-  if (noun.flavored && modifiers.length === 0) return { ...compound(pieces), parent: noun.id };
-  if (noun.flavored || areAlike(foods)) return compound(pieces);
-  if (noun.gluten !== "contains") return null;
-  // Whatever "garlic pretzels" are, they have wheat in them; their dairy is anyone's guess.
-  const dish = compound(pieces);
-  return dish.dairy === "none_found" ? { ...dish, dairy: "unknown", dairyReason: undefined } : dish;
-}
-
-// "Lemon basil" is only a plant, whereas "lemon chicken" is a dish that may be battered.
-function areAlike(foods) {
-  return (
-    foods.every(({ group }) => group === foods[0].group) ||
-    foods.every(({ category }) => PLAIN_CATEGORIES.includes(category))
-  );
-}
-
-function compound(pieces) {
-  const noun = pieces.at(-1);
-  const name = pieces.map((piece) => piece.name).join(" ");
-  const { gluten, reason } = worstBy("gluten", [noun, ...pieces]);
-  const { dairy, dairyReason } = worstBy("dairy", [noun, ...pieces]);
-  return {
-    id: wordsKey(name).replaceAll(" ", "-"),
-    name,
-    names: [name],
-    parent: `group:${noun.group}`,
-    group: noun.group,
-    category: noun.category,
-    gluten,
-    dairy,
-    reason,
-    dairyReason,
-  };
 }

@@ -1,8 +1,9 @@
 import { distance } from "fastest-levenshtein";
 import { once } from "../memo.js";
 import { allFoods } from "./dictionary.js";
-import { identifyFood } from "./readFoodName.js";
-import { wordsKey } from "./tokenize.js";
+import { MAX_NAME_LENGTH, identifyFood, pantryKeyOf, readFoodName } from "./readFoodName.js";
+import { tokenize, wordsKey } from "./tokenize.js";
+import { vocabulary } from "./vocabulary.js";
 
 const CLAIMS = ["gluten-free", "dairy-free"];
 const LETTERS_PER_TYPO = 3;
@@ -38,20 +39,34 @@ export function suggestFoods(typed, limit = 8) {
 
 /** Known names that `typed` may be a misspelling of, nearest first; none if it is understood. */
 export function suggestSpellings(typed, limit = 3) {
-  const key = wordsKey(typed);
-  if (identifyFood(typed)) return [];
+  if (typed.length > MAX_NAME_LENGTH || identifyFood(typed)) return [];
+  const names = [...namesNear(wordsKey(typed)), ...withWordRespelled(typed)];
+  const keys = names.map(pantryKeyOf);
+  return names.filter((_, at) => keys.indexOf(keys[at]) === at).slice(0, limit);
+}
+
+function namesNear(key) {
   const allowed = Math.min(MAX_TYPOS, Math.round(key.length / LETTERS_PER_TYPO));
-  const near = knownNames()
+  return knownNames()
     .filter(
       (known) =>
         Math.abs(known.key.length - key.length) <= allowed && distance(key, known.key) <= allowed,
     )
-    .map((known) => ({ ...known, typos: typosBetween(key, known.key) }))
-    .sort((a, b) => a.typos - b.typos);
-  return near
-    .filter(({ food }, at) => near.findIndex((other) => other.food === food) === at)
-    .slice(0, limit)
+    .map(({ name, key: known }) => ({ name, typos: typosBetween(key, known) }))
+    .sort((a, b) => a.typos - b.typos)
     .map(({ name }) => name);
+}
+
+// "Gluten-free spagetti" is near no listed name, but its one unknown word is.
+function withWordRespelled(typed) {
+  const { unknownWords } = readFoodName(typed);
+  const tokens = tokenize(typed);
+  if (unknownWords.length !== 1 || tokens.length === 1) return [];
+  const token = tokens.find(({ word }) => word === unknownWords[0]);
+  if (vocabulary().matchAt([token], 0)) return [];
+  return namesNear(token.word)
+    .map((name) => typed.slice(0, token.start) + name + typed.slice(token.end))
+    .filter(identifyFood);
 }
 
 function completions(key) {

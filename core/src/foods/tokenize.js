@@ -1,7 +1,7 @@
 import singulars from "../../data/words/singulars.json" with { type: "json" };
 import { once } from "../memo.js";
 
-const PAUSES = ",;:.!?()[]{}/|+\n\r•·–—";
+const PAUSES = ",;:.!?()[]{}/|+\n\r•·—";
 const APOSTROPHES = "'’‘`´";
 const LIGATURES = { ß: "ss", œ: "oe", æ: "ae", ø: "o", ł: "l", ı: "i" };
 
@@ -11,7 +11,7 @@ const foldedCharacters = new Map();
 /**
  * Splits text into lower-case, unaccented, singular words. `start` and `end` index the original
  * text; `pause` says that punctuation parts the word from the one before. "&" reads as "and".
- * @returns {{ word: string, start: number, end: number, pause: boolean }[]}
+ * @returns {{ word: string, start: number, end: number, pause: boolean, isPlural: boolean }[]}
  */
 export function tokenize(text) {
   const tokens = [];
@@ -34,7 +34,7 @@ export function wordsKey(text) {
 }
 
 function readWord(text, start, pause) {
-  if (text[start] === "&") return { word: "and", start, end: start + 1, pause };
+  if (text[start] === "&") return { word: "and", start, end: start + 1, pause, isPlural: false };
   if (text.charCodeAt(start) > 127 && !fold(text[start])) return null;
   let end = start;
   let isAscii = true;
@@ -47,7 +47,9 @@ function readWord(text, start, pause) {
   const written = text.slice(start, end);
   const word = isAscii ? written.toLowerCase() : written.split("").map(fold).join("");
   if (!word) return null;
-  return { word: singular(word), start, end: isPossessive(text, end) ? end + 2 : end, pause };
+  const one = singular(word);
+  if (isPossessive(text, end)) end += 2;
+  return { word: one, start, end, pause, isPlural: one !== word };
 }
 
 /** A character's plain form: "" for an accent or invisible mark, null if it is no part of a word. */
@@ -69,6 +71,8 @@ function isPossessive(text, at) {
 
 function isPause(text, at) {
   if (text[at] === "-") return text[at - 1] === " " && text[at + 1] === " ";
+  // An en dash with no space beside it is a hyphen: "gluten–free".
+  if (text[at] === "–") return text[at - 1] === " " || text[at + 1] === " ";
   return PAUSES.includes(text[at]);
 }
 

@@ -1,24 +1,27 @@
 import carriers from "../../data/words/carriers.json" with { type: "json" };
 import descriptors from "../../data/words/descriptors.json" with { type: "json" };
 import grammar from "../../data/words/grammar.json" with { type: "json" };
+import shorthand from "../../data/words/shorthand.json" with { type: "json" };
 import { once } from "../memo.js";
-import { allFoods } from "./dictionary.js";
+import { allFoods, foodById } from "./dictionary.js";
 import { createPhraseMatcher } from "./phraseMatcher.js";
 
-const LONGEST_PHRASE = 6;
+/** The most words in one known name. */
+export const LONGEST_PHRASE = 6;
 const AMOUNT = /^\d+(g|kg|ml|l|oz|lbs?|cm|mm|in)?$/;
 
 /**
  * Matches every known phrase to `{ kind, food? }`. The kind is "food", "carrier" (a word such as
- * "breaded", whose `food` is the evidence that it brings), "descriptor" or a key of grammar.json.
+ * "breaded", whose `food` is the evidence that it brings), "trace" (a carrier that is a "may
+ * contain" warning), "descriptor" or a key of grammar.json.
  */
 export const vocabulary = once(() => {
   const entries = [];
   const add = (names, meaning) => names.forEach((name) => entries.push([name, meaning]));
   add(Object.values(descriptors).flat(), { kind: "descriptor" });
   for (const [kind, names] of Object.entries(grammar)) add(names, { kind });
-  for (const { names, ...evidence } of carriers) {
-    for (const name of names) add([name], { kind: "carrier", food: { name, ...evidence } });
+  for (const { names, kind = "carrier", ...evidence } of carriers) {
+    for (const name of names) add([name], { kind, food: { name, ...evidence } });
   }
   for (const food of allFoods()) add(food.names, { kind: "food", food });
   return createPhraseMatcher(entries);
@@ -35,9 +38,16 @@ export function readTerms(tokens) {
   for (let end = 1; end <= tokens.length; end++) best.push(bestEnding(tokens, end, best));
   const terms = [];
   for (let end = tokens.length; end > 0; end -= best[end].size) {
-    terms.push({ ...best[end].meaning, tokens: tokens.slice(end - best[end].size, end) });
+    terms.push(toTerm(best[end].meaning, tokens.slice(end - best[end].size, end)));
   }
   return terms.reverse();
+}
+
+// To a cook "peppers" are a vegetable and "soy" may be the sauce, which is not so on a label.
+function toTerm(meaning, tokens) {
+  const [{ word, isPlural }] = tokens;
+  const other = meaning.food && tokens.length === 1 && shorthand[isPlural ? `${word}s` : word];
+  return other ? { ...meaning, food: foodById(other), tokens } : { ...meaning, tokens };
 }
 
 function bestEnding(tokens, end, best) {
