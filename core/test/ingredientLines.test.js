@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { ingredientText, parseAmount, parseIngredientLine, scaledAmount } from "../src/index.js";
+import { allFoods } from "../src/foods/dictionary.js";
+import {
+  adviseLine,
+  ingredientText,
+  parseAmount,
+  parseIngredientLine,
+  scaledAmount,
+} from "../src/index.js";
+import { DAIRY_FREE } from "./support/recipes.js";
 
 const LINES = [
   ["1/3 cup milk", 1 / 3, "cup", "milk"],
@@ -33,6 +41,12 @@ const LINES = [
   ["1 lb cod, hake, or haddock, cubed", 1, "lb", "cod, hake, or haddock", { note: "cubed" }],
   ["3 garlic cloves, minced or pressed", 3, "clove", "garlic", { note: "minced or pressed" }],
   ["2 large eggs ((beaten))", 2, null, "eggs", { note: "large, beaten" }],
+  ["1 cup chili with beans", 1, "cup", "chili with beans"],
+  ["4 oz sliced turkey", 4, "oz", "sliced turkey"],
+  ["1 can of chili", 1, "can", "canned chili"],
+  ["glass noodles", null, null, "glass noodles"],
+  ["1 cup rice I use basmati", 1, "cup", "rice", { note: "I use basmati" }],
+  ["100 g gram flour", 100, "g", "gram flour"],
   ["Juice of 2 limes", 2, null, "limes", { note: "Juice" }],
   ["large pinch of salt", 1, "pinch", "salt", { note: "large" }],
   ["salt to taste", null, null, "salt", { note: "to taste" }],
@@ -97,6 +111,21 @@ for (const [line, quantity, unit, name, others] of LINES) {
 test("a line keeps its text and gets its pantry key", () => {
   const { text, pantryKey } = parseIngredientLine("1 tin tuna, drained");
   assert.deepEqual([text, pantryKey], ["1 tin tuna, drained", "tuna"]);
+});
+
+test("an amount in brackets scales, also beside a remark", () => {
+  const doubled = (text) => scaledAmount(parseIngredientLine(text), 1, 2);
+  assert.equal(doubled("9 oz ricotta (250 grams, drained)"), "18 oz (500 g)");
+  assert.equal(doubled("½ cup (1 stick / 113 g) butter"), "1 cup (2 sticks)");
+  assert.equal(doubled("1 cup rice (or quinoa, 170 g)"), "2 cups");
+  assert.equal(doubled("270 ml (1 cup + 2 tbsp) milk"), "540 ml (2¼ cups)");
+});
+
+test("reading a line never changes whether its food is ruled out", () => {
+  for (const name of allFoods().flatMap(({ names }) => names)) {
+    const { conflicts } = adviseLine(parseIngredientLine(`100 g ${name}`), DAIRY_FREE);
+    assert.deepEqual(conflicts, adviseLine({ name }, DAIRY_FREE).conflicts, name);
+  }
 });
 
 const pieces = fc.array(

@@ -1,3 +1,4 @@
+import { foodsMentioned } from "../../foods/foodsMentioned.js";
 import { leadingPhrase, takePhrase } from "./leadingPhrase.js";
 import { readMeasure, readUnit, withSecondPart } from "./readMeasure.js";
 import { findUnit, unitsPer } from "./units.js";
@@ -29,13 +30,16 @@ export const tidySpaces = (text) =>
 function asEquivalent({ quantity, quantityMax, unit, plus }) {
   const ratio = plus && unitsPer(unit, plus.unit);
   if (!ratio) return { quantity, quantityMax, unit };
+  // "18 oz" reads well for "1 lb 2 oz", but nobody measures out 18 tbsp.
+  if (unit === "cup")
+    return { quantity: quantity + plus.quantity / ratio, quantityMax: null, unit };
   return { quantity: quantity * ratio + plus.quantity, quantityMax: null, unit: plus.unit };
 }
 
 /** One amount, perhaps in several systems: "250ml/9fl oz/1 cup". The second is its equivalent. */
 function readMeasures(text) {
   const first = readMeasure(text);
-  const separator = isSize(first) && SEPARATOR.exec(first.rest)?.[0];
+  const separator = (isSize(first) || first?.unit === "stick") && SEPARATOR.exec(first.rest)?.[0];
   const others = separator && readMeasures(first.rest.slice(separator.length));
   if (others && !others.unit && separator[0] === "/")
     return { ...first, equivalent: null, rest: others.rest };
@@ -115,8 +119,9 @@ export function readAmount(text) {
   const holder = isSize(first) ? readUnit(read.rest) : null;
   const isOneHolder = isCountable(holder) && !consumed(read.rest, holder.rest).endsWith("s");
   if (isOneHolder) return readOne(holder, consumed(text, rest));
-  // Recipe sites sometimes print the unit twice: "2 tbsp tablespoons sugar".
-  if (holder?.unit === unit) return { ...read, rest: holder.rest };
+  // Recipe sites sometimes print the unit twice: "2 tbsp tablespoons sugar". But gram flour is a food.
+  if (holder?.unit === unit && foodsMentioned(read.rest)[0]?.start !== 0)
+    return { ...read, rest: holder.rest };
   const sum = withSecondPart({ ...first, rest: read.rest });
   // In "½ cup (1 stick) plus 2 tbsp" the bracket is not the whole amount, so it isn't kept.
   return sum.plus === plus

@@ -4,6 +4,7 @@ import { plainWord } from "./leadingPhrase.js";
 import { NO_AMOUNT, readAmount, tidySpaces, withAside } from "./parseAmount.js";
 import { splitName, trimMarks } from "./splitName.js";
 import { findUnit } from "./units.js";
+import { isAnotherFood } from "./wholeFood.js";
 
 const MAX_LINE_LENGTH = 1000;
 const BULLET = /^(?:[-–—*•·+> \u2190-\u2bff\ud800-\udfff]|\ufe0f|\u200d)+/;
@@ -53,6 +54,10 @@ function settleUnit(amount, name, text) {
     const leftover = amount.quantity ? "" : parts[parts.length - 1];
     return { ...amount, unit: trailing.id, name: parts.slice(0, -1).join(" "), leftover };
   }
+  // A can of chili is a stew, not a pepper.
+  if (["can", "tin"].includes(amount.unit) && isAnotherFood(`canned ${name}`, name)) {
+    return { ...amount, name: `canned ${name}` };
+  }
   if (name || findUnit(amount.unit)?.kind !== "piece") return { ...amount, name };
   const written = text.split(/[^a-z]+/i).find((word) => findUnit(word)?.id === amount.unit);
   return { ...amount, unit: null, name: written ?? amount.unit };
@@ -63,6 +68,20 @@ function bracketLastMeasure({ amount, rest }) {
   return rest.replace(/ [\d.]+ ?(?:ml|l|g|kg)$/i, (measure) =>
     amount.unit && !/\b(?:or|plus|and|with|in)\b/.test(rest) ? ` (${measure})` : measure,
   );
+}
+
+/** Takes the amount out of an aside, so that it scales, also beside a remark: "250 g, softened". */
+function takeAside(amount, aside) {
+  if (!amount.quantity) return { amount, note: aside };
+  const whole = withAside(amount, aside);
+  if (whole) return { amount: whole, note: "" };
+  const clauses = aside.split(", ");
+  const at = clauses.findIndex((clause) => withAside(amount, clause)?.equivalent);
+  const note = clauses.filter((_, other) => other !== at).join(", ");
+  // Beside another number or food, the amount may belong to that.
+  if (at < 0 || amount.equivalent || /\d|\b(?:or|plus|each|per)\b/.test(note))
+    return { amount, note: aside };
+  return { amount: withAside(amount, clauses[at]), note };
 }
 
 function readLine(line) {
@@ -81,9 +100,9 @@ function readLine(line) {
     soldPrepared,
   });
   for (const aside of asides) {
-    const fuller = amount.quantity && withAside(amount, aside);
-    if (fuller) amount = fuller;
-    else notes.push(aside);
+    const taken = takeAside(amount, aside);
+    amount = taken.amount;
+    notes.push(taken.note);
   }
   const { leftover = "", ...settled } = settleUnit(amount, name, text);
   const note = [read?.sizes.join(" ") ?? "", leftover, ...notes]

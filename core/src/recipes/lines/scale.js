@@ -1,6 +1,5 @@
-import pluralize from "pluralize";
-import words from "../../../data/lines/words.json" with { type: "json" };
 import { exactAmount, formatAmount, showsAsSeveral } from "./formatAmount.js";
+import { inflectPhrase } from "./inflect.js";
 import { unitsPer } from "./units.js";
 
 export const MIN_SERVINGS = 1;
@@ -34,23 +33,6 @@ export function scaledAmount(ingredient, base, target) {
   ]
     .filter(Boolean)
     .join(" ");
-}
-
-function inflect(noun, several) {
-  const lower = noun.toLowerCase();
-  if (words.uncounted.includes(lower)) return noun;
-  const listed = words.plurals.find((forms) => forms.includes(lower));
-  return listed ? noun[0] + listed[several ? 1 : 0].slice(1) : pluralize(noun, several ? 2 : 1);
-}
-
-/** Inflects the noun that is counted: "rack of lamb", "egg yolk". */
-function inflectPhrase(phrase, several) {
-  const parts = phrase.split(" ");
-  const link = parts.findIndex(
-    (word, at) => at > 0 && (["of", "in", "on", "with"].includes(word) || word[0] === "("),
-  );
-  const noun = (link > 0 ? link : parts.length) - 1;
-  return parts.map((word, at) => (at === noun ? inflect(word, several) : word)).join(" ");
 }
 
 /** The name in the number that its scaled count needs: "1 egg", "3 eggs". */

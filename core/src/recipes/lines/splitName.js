@@ -1,5 +1,6 @@
 import vocabulary from "../../../data/lines/words.json" with { type: "json" };
 import { leadingPhrase, plainWord } from "./leadingPhrase.js";
+import { wholeFood } from "./wholeFood.js";
 
 const { sizes, vague, preparations, manners } = vocabulary;
 const opener = leadingPhrase(sizes, vague, preparations, ["each"]);
@@ -112,14 +113,14 @@ export function splitName(text, { soldPrepared }) {
   const words = wordsOf(
     outside.replace(/ *([,;])(?!\d)/g, "$1 ").replace(/^[ ,.:–—-]*(?:of )?/i, ""),
   );
-  const start = soldPrepared ? 0 : nameStart(words);
-  const end = nameEnd(words, start);
+  const first = soldPrepared ? 0 : nameStart(words);
+  const [start, end] = wholeFood(words, first, nameEnd(words, first));
   let name = trimMarks(words.slice(start, end).join(" "));
   const others = [];
   for (const aside of asides) {
-    const [first = "", ...choice] = wordsOf(trimMarks(aside.text));
+    const [link = "", ...choice] = wordsOf(trimMarks(aside.text));
     const offersChoice =
-      plainWord(first) === "or" && isAlternative(choice) && clauseEnd(choice, 0) === choice.length;
+      plainWord(link) === "or" && isAlternative(choice) && clauseEnd(choice, 0) === choice.length;
     if (offersChoice && name && outside.slice(0, aside.at).trimEnd().endsWith(name)) {
       name += ` or ${choice.join(" ")}`;
     } else others.push(trimMarks(aside.text));
