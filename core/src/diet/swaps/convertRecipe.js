@@ -1,6 +1,21 @@
+import { once } from "../../memo.js";
+import { contextOf } from "./context.js";
 import { convertLine } from "./convertLine.js";
-import { convertStep } from "./convertStep.js";
-import { contextOf } from "./rolesOf.js";
+import { convertStep } from "./steps/convertStep.js";
+import { listingOf } from "./steps/listing.js";
+
+/** The converted `ingredients`, and for each of `steps` what `convertStep` gives. */
+export function conversionOf({ title, ingredients, steps = [] }, profile) {
+  const context = once(() => contextOf({ title, ingredients, steps }));
+  const converted = ingredients.map((line) => convertLine(line, { profile, context }));
+  const lines = converted.map(({ line }) => line);
+  const changes = converted.flatMap((each) => each.changes);
+  const listing = once(() => listingOf({ title, lines, changes }, profile));
+  return {
+    ingredients: lines,
+    steps: steps.map((step) => convertStep(step, listing, profile)),
+  };
+}
 
 /**
  * The recipe with its gluten, and its dairy if the profile needs that, swapped in lines and steps.
@@ -8,14 +23,6 @@ import { contextOf } from "./rolesOf.js";
  * and a `seeRecipeId` if the catalog can help. Other lines, unrecognised ones too, stay as they are.
  */
 export function convertRecipe(recipe, profile) {
-  const { title, ingredients, steps = [] } = recipe;
-  const context = contextOf({ title, ingredients, steps });
-  const converted = ingredients.map((line) => convertLine(line, { profile, context }));
-  const lines = converted.map(({ line }) => line);
-  const changes = converted.flatMap((each) => each.changes);
-  return {
-    ...recipe,
-    ingredients: lines,
-    steps: steps.map((step) => convertStep(step, { changes, lines, profile })),
-  };
+  const { ingredients, steps } = conversionOf(recipe, profile);
+  return { ...recipe, ingredients, steps: steps.map(({ text }) => text) };
 }

@@ -1,86 +1,61 @@
 import roles from "../../../data/swaps/roles.json" with { type: "json" };
-import { lineageOf } from "../../foods/dictionary.js";
-import { readFoodName } from "../../foods/readFoodName.js";
-import { tokenize } from "../../foods/tokenize.js";
-import { unitsPer } from "../../recipes/lines/units.js";
+import { isSmall, says } from "./context.js";
+import { wordsOf } from "./mentions.js";
 
 const { cues } = roles;
-// Up to this much flour goes into a sauce; more is the body of a bake.
-const SAUCE_AMOUNTS = [
-  [0.5, "cup"],
-  [75, "g"],
-  [2.5, "oz"],
-  [125, "ml"],
-];
+const STATED_ROLES = ["dusting", "coating", "frying", "greasing", "thickener"];
 
-const wordsOf = (text) => tokenize(text ?? "").map(({ word }) => word);
-const says = (words, cue) => cue.some((word) => words.includes(word));
-
-const isSmall = ({ quantity, unit }) =>
-  SAUCE_AMOUNTS.some(([most, of]) => unitsPer(unit, of) && quantity * unitsPer(unit, of) <= most);
-
-/** What a recipe says about how its ingredients are used. */
-export function contextOf({ title, ingredients, steps }) {
-  const ids = ingredients
-    .flatMap(({ name }) => readFoodName(name).foods.flatMap(lineageOf))
-    .map(({ id }) => id);
-  const sentences = steps.flatMap((step) => step.split(/[.!?] /)).map(wordsOf);
-  const hasRaisingAgent = says(ids, ["baking-powder", "baking-soda", "self-rising-flour"]);
-  return {
-    title: wordsOf(title),
-    sentences,
-    method: sentences.flat(),
-    hasRaisingAgent,
-    isYeasted:
-      ids.includes("yeast") ||
-      (ids.includes("sourdough-starter") && !hasRaisingAgent && !ids.includes("sugar")),
-    isSweet:
-      says(ids, ["sugar", "brown-sugar", "powdered-sugar"]) &&
-      !says(ids, ["onion", "garlic", "black-pepper"]),
-  };
+/** Oil can stand in for a fat that is named once, in a hot pan, and that nothing waits on to foam. */
+function isOnlyFried(noun, { sentences, title, ids }) {
+  const at = sentences.findIndex((words) => words.includes(noun));
+  if (at < 0 || sentences.findLastIndex((words) => words.includes(noun)) > at) return false;
+  const after = [...sentences[at].slice(sentences[at].indexOf(noun)), ...(sentences[at + 1] ?? [])];
+  return (
+    says(sentences[at], cues.frying) &&
+    !says(sentences[at], cues.finishing) &&
+    !says(after, cues.melting) &&
+    !title.includes(noun) &&
+    !ids.includes("flour")
+  );
 }
 
-/** The kind of dough whose structure comes from gluten, if the recipe makes one. */
-function doughRole({ title, method, isYeasted, isSweet, hasRaisingAgent }) {
-  if (isYeasted && says(title, cues.pizza)) return "pizza";
-  if (isYeasted) return says(title, cues.sweetDough) ? "sweet-dough" : "bread";
-  const isRolled = says(method, cues.rolling);
-  if (isRolled && !hasRaisingAgent && says([...title, ...method], cues.layering))
-    return "layered-pastry";
-  if (isRolled && (says(title, cues.pastry) || (!hasRaisingAgent && method.includes("pastry"))))
-    return "pastry";
-  if (isSweet || !says(method, cues.kneading)) return null;
-  return says(title, cues.pasta) ? "pasta" : isRolled && !method.includes("bake") && "flatbread";
-}
-
-/** The roles that a line may play, likeliest first. A food takes the first that it has a swap for. */
-export function rolesOf(line, context) {
-  const [purpose, extra] = (line.note ?? "").split(/\b(?:plus|more|extra)\b|\+/);
-  const stated = wordsOf(line.quantity ? purpose : `${purpose} ${extra ?? ""}`);
-  const noun = wordsOf(line.name).at(-1);
-  const uses = context.sentences.filter((words) => words.includes(noun));
+/** The roles whose swap is another food, which the steps must then name. */
+function specialRoles(line, { noun, stated, uses }, context) {
   const used = uses.flat();
   const isBake = context.isSweet || context.hasRaisingAgent || context.isYeasted;
-  const isForSauce =
-    isSmall(line) &&
-    !context.hasRaisingAgent &&
-    says(context.isSweet ? used : context.method, cues.stovetop);
   const isRoux = says(used, cues.roux);
+  const isCoating =
+    uses.slice(0, 2).some((words) => says(words, cues.coating)) && !says(uses[0], cues.roux);
+  const isOnStove = says(context.isSweet ? used : context.method, cues.stovetop);
+  const isForSauce = isSmall(line) && !context.hasRaisingAgent && isOnStove;
   return [
-    ...["dusting", "coating", "frying", "greasing"].filter((role) => says(stated, cues[role])),
-    !isSmall(line) && doughRole(context),
-    !isBake && says(uses[0] ?? [], cues.coating) && !isRoux && "coating",
-    isSmall(line) && !isRoux && says([...stated, ...used], cues.thickener) && "thickener",
-    isForSauce && "roux",
-    !isBake &&
-      uses.length > 0 &&
-      uses.every((words) => says(words, cues.frying)) &&
-      !says(used, cues.finishing) &&
-      !context.title.includes(noun) &&
-      "frying",
-    says([...stated, ...used], cues.whipping) && "whipping",
-    !context.isSweet && says(context.method, cues.batter) && "batter",
-    isBake && "baking",
+    ...STATED_ROLES.filter((role) => says(stated, cues[role])),
+    !isBake && isCoating && "coating",
+    isSmall(line) && !isRoux && says(used, cues.thickener) && "thickener",
+    isForSauce && !context.method.includes("batter") && "roux",
+    !isBake && context.isSavory && isOnlyFried(noun, context) && "frying",
+  ];
+}
+
+/** The roles that a food may play in its line, likeliest first. It takes the first with a swap. */
+export function rolesOf({ food, written }, line, context) {
+  const [purpose, extra] = (line.note ?? "").split(/\b(?:plus|more|extra)\b|\+/);
+  const stated = wordsOf(line.quantity ? purpose : `${purpose} ${extra ?? ""}`);
+  const noun = wordsOf(written).at(-1);
+  const uses = context.sentences.filter((words) => words.includes(noun));
+  const said = [...stated, ...uses.flat()];
+  // Steps don't say which of two flour lines they mean, so both get the same swap.
+  const isRepeated = context.ids.indexOf(food.id) !== context.ids.lastIndexOf(food.id);
+  return [
+    context.dough,
+    ...(isRepeated ? [] : specialRoles(line, { noun, stated, uses }, context)),
+    says(context.method, cues.curdling) && says(context.method, cues.straining) && "curdling",
+    ...["whipping", "crumbling"].filter((role) => says(said, cues[role])),
+    !context.isSweet &&
+      !context.method.includes("bake") &&
+      context.method.includes("batter") &&
+      "batter",
+    (context.isSweet || context.hasRaisingAgent || context.dough) && "baking",
   ].filter(Boolean);
 }
 

@@ -2,71 +2,72 @@ import dairy from "../../../data/swaps/dairy.json" with { type: "json" };
 import gluten from "../../../data/swaps/gluten.json" with { type: "json" };
 import roles from "../../../data/swaps/roles.json" with { type: "json" };
 import { foodById } from "../../foods/dictionary.js";
-import { readFoodName } from "../../foods/readFoodName.js";
 import { once } from "../../memo.js";
+import { inNumberOf } from "../../recipes/lines/inflect.js";
 import { adviseIngredient } from "../advise.js";
-import { adviceFor } from "../strictness.js";
+import { recipeToSee } from "./recipeToSee.js";
+import { concernWith } from "./mentions.js";
+import { targetsIn } from "./targets.js";
+import { genericName, nameToBuy, suitableForm } from "./wording.js";
 
 // In the data, "gluten-free *" stands for the same food sold free from gluten.
 const SAME_FOOD = "*";
 const NONE_KNOWN = {
   name: null,
-  note: "We know no reliable swap. Leave it out or choose another recipe.",
+  note: "We know no reliable swap. Change it yourself or leave it out.",
 };
+// For a food that is ruled out only by how it was prepared: "breaded cod", "creamed spinach".
+const PREPARED = [
+  { name: SAME_FOOD, note: "Buy one with that on its label, or start from the plain food." },
+];
 
 const byFood = (rules) =>
   new Map(rules.flatMap(({ foods, swaps }) => foods.map((id) => [id, swaps])));
 const tables = once(() => ({ gluten: byFood(gluten), dairy: byFood(dairy) }));
 
 /** The swaps listed for a food, or else for its nearest parent, or else for its group. */
-export function listedSwaps(food, concern) {
+function listedSwaps(food, concern) {
   const table = tables()[concern];
   for (let next = food; next; next = next.plain ?? foodById(next.parent)) {
     if (table.has(next.id)) return table.get(next.id);
   }
-  return table.get(`group:${food.group}`) ?? null;
+  return table.get(`group:${food.group}`) ?? [];
 }
 
 /** The first wording of a swap that suits the whole profile, or null. */
-function suitableName(template, names, profile) {
-  const wordings = template.includes(SAME_FOOD)
-    ? names.flatMap((name) => [
-        template.replace(SAME_FOOD, () => name),
-        `gluten-free dairy-free ${name}`,
-      ])
-    : [template, `dairy-free ${template}`];
-  return wordings.find((wording) => {
-    const { food, conflicts } = adviseIngredient(wording, profile);
-    return food && conflicts.length === 0;
-  });
+function suitableName(template, target, profile) {
+  if (!template.includes(SAME_FOOD)) return suitableForm(template, profile);
+  const formOf = (name) =>
+    suitableForm(
+      template.replace(SAME_FOOD, () => inNumberOf(target.written, name)),
+      profile,
+    );
+  const listed = { ...target, written: (target.food.plain ?? target.food).name };
+  return formOf(genericName(target)) ?? formOf(genericName(listed));
 }
 
-/** Why a food is ruled out for the profile: "gluten", else "dairy", else null. */
-export function concernWith(food, profile) {
-  if (adviceFor(food.gluten, profile?.strictness) === "avoid") return "gluten";
-  return profile?.dairyFree && food.dairy === "contains" ? "dairy" : null;
-}
-
-/** The swaps for a food that is ruled out, keeping its `written` name where they can. Never empty. */
-export function swapsForFood(food, profile, written = food.name) {
-  const names = [written, ...(food.plain ?? food).names];
-  const suitable = (listedSwaps(food, concernWith(food, profile)) ?? []).flatMap((swap) => {
-    const name = swap.name && suitableName(swap.name, names, profile);
-    return name === undefined ? [] : { ...swap, name };
+/** The swaps for a `{ food, written }` that is ruled out, in the author's words where they fit. Never empty. */
+export function swapsForTarget(target, profile) {
+  const concern = concernWith(target.food, profile);
+  const suitable = (concern ? listedSwaps(target.food, concern) : PREPARED).flatMap((swap) => {
+    const name = swap.name && suitableName(swap.name, target, profile);
+    return swap.name && !name ? [] : { ...swap, name };
   });
   return (suitable.length > 0 ? suitable : [NONE_KNOWN]).map((swap) => describe(swap, profile));
 }
 
-function describe(swap, profile) {
+/** A swap as the data has it, with every field filled in for the profile. */
+export function describe(swap, profile) {
   return {
     role: swap.role ?? null,
     use: roles.uses[swap.role] ?? null,
-    name: swap.name && adviseIngredient(swap.name, profile).shownName,
+    name: swap.name && nameToBuy(swap.name, profile),
     plainName: swap.name,
     ratio: swap.ratio ?? 1,
+    prepare: swap.prepare ?? null,
     note: swap.note,
     brings: swap.brings ?? [],
-    seeRecipeId: swap.seeRecipeId ?? null,
+    seeRecipeId: recipeToSee(swap, profile),
   };
 }
 
@@ -75,9 +76,7 @@ function describe(swap, profile) {
  * A swap whose `name` is null says that there is no reliable one for that use.
  */
 export function swapsFor(name, profile) {
-  const { conflicts } = adviseIngredient(name, profile);
-  if (conflicts.length === 0) return [];
-  const { foods } = readFoodName(name);
-  const food = foods.findLast((each) => concernWith(each, profile));
-  return food ? swapsForFood(food, profile) : [describe(NONE_KNOWN, profile)];
+  if (adviseIngredient(name, profile).conflicts.length === 0) return [];
+  const target = targetsIn(name, profile).at(-1);
+  return target ? swapsForTarget(target, profile) : [describe(NONE_KNOWN, profile)];
 }
