@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/Chip.js";
 import { ChipRow } from "../../components/ChipRow.js";
 import { Text } from "../../components/Text.js";
+import { addByHand } from "../../state/groceries.js";
 import { space } from "../../theme/index.js";
 
 const MOST_SUGGESTIONS = 3;
@@ -18,12 +19,13 @@ export function BuyOneThing({ index, query }) {
         {t("finder.buyOneThing.title")}
       </Text>
       <ChipRow>
-        {suggestions.map(({ shownName, recipeCount: count }, position) => (
+        {suggestions.map(({ name, shownName, recipeCount: count }, position) => (
           <Chip
             key={position}
             icon="shopping-basket"
             label={t("finder.buyOneThing.label", { name: shownName, count })}
             name={t("finder.buyOneThing.name", { name: shownName, count })}
+            onPress={() => addByHand([{ name }])}
           />
         ))}
       </ChipRow>

@@ -7,6 +7,7 @@ import { Page } from "../../components/Page.js";
 import { pantry } from "../../state/pantry.js";
 import { useProfile } from "../../state/profile.js";
 import { useRecipe } from "../../state/recipes.js";
+import { AddMissingButton } from "../grocery/AddMissingButton.js";
 import { FavouriteButton } from "./FavouriteButton.js";
 import { FitBanner } from "./FitBanner.js";
 import { GlutenNotes } from "./GlutenNotes.js";
@@ -41,6 +42,7 @@ function OpenRecipe({ recipe }) {
       showsDiet
       actions={<FavouriteButton recipe={recipe} />}
       banner={!review.fits && <FitBanner recipe={recipe} lines={review.lines} />}
+      footer={<AddMissingButton recipe={recipe} servings={servings} />}
     >
       <RecipeIntro recipe={recipe} />
       <Ingredients

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { t } from "i18next";
+import { memo, useCallback } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "../../components/Card.js";
+import { CheckRow } from "../../components/CheckRow.js";
+import { IconButton } from "../../components/IconButton.js";
+import { removeGrocery, toggleGrocery } from "../../state/groceries.js";
+import { space } from "../../theme/index.js";
+import { GroceryText } from "./GroceryText.js";
+import { SwipeToDelete } from "./SwipeToDelete.js";
+
+export const GroceryRow = memo(function GroceryRow({ entry, showsRecipes }) {
+  const navigation = useNavigation();
+  const { id, name, checked } = entry.row;
+  const remove = useCallback(() => removeGrocery(id), [id]);
+  return (
+    <View style={styles.frame}>
+      <SwipeToDelete testID={`swipe ${name}`} onDelete={remove}>
+        {(isSwiping) => (
+          <Card flush style={styles.card}>
+            <CheckRow
+              checked={checked}
+              onPress={() => isSwiping || toggleGrocery(id)}
+              style={styles.check}
+            >
+              <GroceryText entry={entry} showsRecipes={showsRecipes} />
+            </CheckRow>
+            <IconButton
+              icon="pencil"
+              tone="quiet"
+              size={18}
+              label={t("common.editNamed", { name })}
+              onPress={() => isSwiping || navigation.navigate("GroceryItem", { itemId: id })}
+            />
+          </Card>
+        )}
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { paddingBottom: space.sm },
+  card: { flexDirection: "row" },
+  check: { flex: 1, padding: space.gap, paddingRight: 0 },
+});
