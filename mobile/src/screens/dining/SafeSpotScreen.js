@@ -5,16 +5,14 @@ import {
   STRICTNESS_LEVELS,
 } from "@companion/core";
 import { useState } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { Disclaimer } from "../../components/diet/Disclaimer.js";
+import { FormChips } from "../../components/forms/FormChips.js";
 import { FormField } from "../../components/forms/FormField.js";
 import { useScreenForm } from "../../components/forms/useScreenForm.js";
-import { Stack } from "../../components/Layout.js";
 import { Page } from "../../components/Page.js";
-import { Segments } from "../../components/Segments.js";
-import { Text } from "../../components/Text.js";
 import { newRecord } from "../../state/createCollection.js";
 import { useProfile } from "../../state/profile.js";
 import { safeSpots, saveSafeSpot } from "../../state/safeSpots.js";
@@ -52,26 +50,18 @@ export function SafeSpotScreen({ route }) {
       />
       <ChainField control={control} />
       <StarsField control={control} />
-      <LevelField control={control} />
+      <FormChips
+        control={control}
+        name="strictness"
+        label={t("dining.spots.level")}
+        options={STRICTNESS_LEVELS.map((value) => ({
+          value,
+          label: t(`diet.levels.${value}.name`),
+        }))}
+      />
       <NoteField control={control} />
       <Disclaimer />
     </Page>
-  );
-}
-
-function LevelField({ control }) {
-  const { t } = useTranslation();
-  const { field } = useController({ control, name: "strictness" });
-  const label = t("dining.spots.level");
-  const options = STRICTNESS_LEVELS.map((value) => ({
-    value,
-    label: t(`diet.levels.${value}.name`),
-  }));
-  return (
-    <Stack gap="xs">
-      <Text variant="label">{label}</Text>
-      <Segments label={label} options={options} value={field.value} onChange={field.onChange} />
-    </Stack>
   );
 }
 

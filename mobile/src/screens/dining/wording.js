@@ -1,17 +1,12 @@
 import { MAX_SPOT_RATING } from "@companion/core";
-import i18next, { t } from "i18next";
-
-// A month such as "2026-07" is read as UTC, and would be June in American time.
-const monthFormat = new Intl.DateTimeFormat(i18next.language, {
-  month: "long",
-  year: "numeric",
-  timeZone: "UTC",
-});
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+import { t } from "i18next";
 
 export const describeLevel = ({ strictness }) => t(`diet.levels.${strictness}.name`);
 
 export const describeOrigin = ({ country, factsDate }) =>
-  t("dining.origin", { country, date: monthFormat.format(new Date(factsDate)) });
+  t("dining.origin", { country, date: format(parseISO(factsDate), "LLLL y") });
 
 export const describeRating = (rating) =>
   t("dining.spots.stars", { rating, most: MAX_SPOT_RATING });
