@@ -1,4 +1,5 @@
 import { tokenize } from "../../foods/tokenize.js";
+import { LONGEST_PHRASE, vocabulary } from "../../foods/vocabulary.js";
 import { foodsMisspelled, watchedStarts } from "./nearMisses.js";
 import { isListed, isReadable } from "./unlistedWords.js";
 
@@ -15,12 +16,22 @@ export function tokenizeWholeWords(text) {
   for (let at = 0; at < tokens.length; at++) {
     const joined =
       at + 1 < tokens.length && (watchedWordAt(tokens, at) ?? pairAt(text, tokens, at));
-    if (joined) {
+    if (joined && !breaksPhrase(tokens, at, joined)) {
       words.push({ ...tokens[at], word: joined.word, end: tokens[joined.last].end });
       at = joined.last;
     } else words.push(tokens[at]);
   }
   return words;
+}
+
+// "King" is no word of ours, but "chicken à la king" is a dish.
+function breaksPhrase(tokens, first, { word, last }) {
+  if (watchedStarts().get(word)) return false;
+  for (let from = Math.max(0, first - LONGEST_PHRASE); from <= last; from++) {
+    const match = vocabulary().matchAt(tokens, from);
+    if (match?.to > Math.max(first, from + 1)) return true;
+  }
+  return false;
 }
 
 // "Bar ley", "w h e a t"

@@ -18,10 +18,13 @@ export function isCutOff(text, items, isRecord) {
   if (items.some((item) => !item.isClosed)) return true;
   // Product databases hold many whole lists with a comma in place of the full stop.
   if (OPEN_ENDINGS.includes(ending) && !(isRecord && ending === ",")) return true;
-  return isUnfinished(items.at(-1).terms.at(-1));
+  return isUnfinished(items.at(-1).terms);
 }
 
-function isUnfinished(term) {
+function isUnfinished(terms) {
+  const term = terms.at(-1);
+  // "Made in a nut-free facility"
+  if (term?.role === "precaution" && terms.at(-2)?.role === "free") return false;
   if (term?.role === "unknown") {
     const [word] = term.words;
     return word.length === 1 || wordsStartingLike(word).some((whole) => whole.startsWith(word));

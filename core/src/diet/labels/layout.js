@@ -4,6 +4,8 @@ const MARKUP = /&#?\w{2,8};|<\/?(?:b|i|u|p|br|em|strong|span)\b[^<>]{0,40}>/g;
 const ACCENT_ENTITY = /&([a-z])(?:acute|grave|uml|circ|tilde|cedil);/gi;
 // The bold and italic letters that social sites use.
 const STYLED_LETTER = /\ud835[\udc00-\udfff]/g;
+// "Soja- Milch- und Eiprodukte" has no soy milk.
+const SHORTENED_COMPOUND = /- (?=[A-Z]\w+-[ ,])/g;
 const SOFT_HYPHEN = "\u00ad";
 const NEW_NAME_ON_NEW_LINE = /(\b[a-z]{4,}\r?)\n(?=[A-Z][a-z])/g;
 const LONE_LINE_BREAK = /([^\r\n])(\r?\n)(?![\r\n])/g;
@@ -41,6 +43,7 @@ function blankOutLayout(original) {
   const text = original
     .replace(ACCENT_ENTITY, (entity, letter) => letter.padEnd(entity.length, SOFT_HYPHEN))
     .replace(STYLED_LETTER, (letter) => letter.normalize("NFKD").padEnd(2, SOFT_HYPHEN))
+    .replace(SHORTENED_COMPOUND, ", ")
     .replace(MARKUP, (markup) => (markup === "&amp;" ? "&" : "").padEnd(markup.length));
   if (!text.includes("\n") || text.split(",").length < text.split("\n").length) return text;
   return text

@@ -14,10 +14,14 @@ const isJoin = (term) => term?.role === "and" || term?.role === "or";
  */
 export function markNegations(sentence) {
   if (!sentence.some((item) => item.terms.some(isCue))) return;
-  const parts = [sentence, ...sentence.filter((item) => !item.isAnswer).map((item) => [item])];
+  const parts = [sentence, ...sentence.filter(opensWithFreeFrom).map((item) => [item])];
   parts.flatMap(deniedAsList).forEach(deny);
   sentence.forEach(denyInItem);
 }
+
+// Inside a list "free from soy and milk" denies both, but "no preservatives and milk" may not.
+const opensWithFreeFrom = ({ terms: [first] }) =>
+  first?.role === "without" && first.words.length > 1;
 
 function denyInItem({ terms, next, isAnswer }) {
   if (isRefusal(next)) {

@@ -2,7 +2,7 @@ import { clear, namesSource, phrasesOf } from "./claims.js";
 import { isMadeFrom, namesPlant } from "./forms.js";
 import { lexicon } from "./lexicon.js";
 
-const LONGEST_NAME = 8;
+const LONGEST_NAME = 6;
 
 const isFood = (term) => term.role === "food" && term.clause === "list";
 
@@ -40,7 +40,7 @@ function isExplained(term, concern, ingredients, noun) {
   if (ingredients.length === 1) return isMadeFrom(term, ingredients[0][0]) && isPlainForm(term);
   if (namesSource(term, concern) || term.food[concern].startsWith("oats")) return false;
   if (term.food[concern] !== "contains") return true;
-  if (concern === "gluten") return ingredients.some(replacesWheat);
+  if (concern === "gluten") return replacesWheat(ingredients);
   // "Ice cream (almond, vanilla)" gives flavors.
   if (ingredients.length < 3 && !ingredients.some(isWater)) return false;
   if (isOnlyUsuallyDairy(term, noun)) return true;
@@ -60,10 +60,13 @@ const isWater = (foods) => foods.at(-1).food?.id === "water";
 // "Flour (rice)" gives a source, but "yogurt (hazelnut)" may give a flavor.
 const isPlainForm = (term) => term.sense.form === "milled";
 
-// Corn flour can, while corn syrup and soy lecithin cannot.
-function replacesWheat(foods) {
-  const isFlour = ({ sense, food }) => sense.form === "milled" || food?.id?.endsWith("flour");
-  const isStaple = (term) =>
+// Corn flour can, while corn syrup cannot, and "bread (potato, rosemary)" gives flavors.
+function replacesWheat(ingredients) {
+  const isFlour = ({ sense, food }) => sense.form === "milled" || /(flour|starch)$/.test(food?.id);
+  const isStarchy = (term) =>
     namesPlant(term, "starchy", term.words.slice(-1)) || term.food?.category === "grains";
-  return foods.some(isFlour) || foods.every(isStaple);
+  const isStaple = (foods) => foods.every(isStarchy);
+  if (ingredients.some((foods) => foods.some(isFlour))) return true;
+  const isRecipe = ingredients.length > 2 || ingredients.some(isWater);
+  return isRecipe ? ingredients.some(isStaple) : ingredients.every(isStaple);
 }

@@ -3,7 +3,8 @@ import { LANGUAGES } from "./lexicon.js";
 
 // One unknown ingredient in a list of up to this many is too much.
 const SHORT_LIST = 8;
-const UNKNOWN_QUALIFIER_DOUBT = 0.25;
+const PLAIN = ["none", "often_contaminated"];
+const UNKNOWN_QUALIFIER_DOUBT = 1 / SHORT_LIST;
 
 const isUnknown = (term) => term.role === "unknown";
 const isFood = (term) => term.role === "food";
@@ -13,7 +14,7 @@ export function isMuchUnknown(items) {
   const terms = items.flatMap((item) => item.terms).filter(({ role }) => role !== "amount");
   if (terms.filter(isUnknown).length * 2 > terms.length) return true;
   const ingredients = items
-    .filter((item) => !isRemark(item))
+    .filter((item) => !isRemark(item) && !hasOwnIngredients(item))
     .flatMap((item) => phrasesOf(item.terms))
     .map((phrase) => phrase.filter((term) => isFood(term) || isUnknown(term)))
     .filter((name) => name.length > 0 && (name[0].clause !== "traces" || name.some(isUnknown)));
@@ -26,8 +27,15 @@ function isRemark({ head, terms }) {
   if (!head || head.list.length > 2 || terms.some(isFood)) return false;
   if (terms.some(({ clause }) => clause !== "list")) return false;
   const foods = head.terms.filter(isFood);
-  const isPlain = ({ food, sense }) => !sense.isGeneric && (!food || food.gluten === "none");
+  const isPlain = ({ food, sense }) => !sense.isGeneric && (!food || PLAIN.includes(food.gluten));
   return foods.length > 0 && foods.every(isPlain);
+}
+
+// The list speaks for a name that we don't know: "zorblax (sugar, almonds, honey)".
+function hasOwnIngredients({ terms, list, isClosed, head }) {
+  const isIngredient = (term) => isFood(term) && term.clause === "list";
+  const inBrackets = list.filter((item) => item.head !== head && item.terms.some(isIngredient));
+  return isClosed && inBrackets.length > 2 && terms.some(isUnknown);
 }
 
 // "Zorblax dates" are likely dates, but "almond zorblax" or "zorbled cod" could be anything.

@@ -1,0 +1,84 @@
+import assert from "node:assert/strict";
+import { describe, it } from "node:test";
+import { checkProduct } from "../src/index.js";
+
+// Long enough that one unknown word does not make it unknown by its share alone.
+const PLAIN_LIST = "sugar, salt, water, sunflower oil, cocoa, eggs, pepper, onion, garlic, honey";
+const checkAfterList = (ending) => checkProduct({ ingredientsText: `${PLAIN_LIST}, ${ending}` });
+
+const HIDDEN_GLUTEN = {
+  typos: ["wheet", "barly", "barely", "smeolina", "Weizcnflocken", "wnaet protein"],
+  "typos that are words": ["heat protein", "plain flower", "salt extract"],
+  "misread letters": ["f1our", "vvheat", "rnalt extract", "bar|ey", "wh\u0435at", "bl\ufffd"],
+  markup: ["WHEAT", "_wheat_", "<b>W</b>heat", "bl&eacute;", "𝐰𝐡𝐞𝐚𝐭", "ｗｈｅａｔ", "wheat²"],
+  "broken words": ["whe-\nat", "bar ley", "w h e a t", "Ger - ste", "w eat"],
+  "lost spaces": ["sugarwheat", "ryeflour", "oatfibre", "maltextract", "2wheat"],
+  "lost commas": ["rice\nFlour", "sugar cocoa flour salt", "gluten-free oats sugar flour"],
+  "vague words": ["cereals", "flour", "starch", "whole grains", "germ", "coating", "filling 20%"],
+  "claims beside a grain": [
+    "gluten-free oats, barley",
+    "wheat (gluten free)",
+    "wheat-free oats",
+    "bread with gluten-free sauce",
+    "wheat free-range eggs",
+  ],
+  "hedged claims": [
+    "not certified gluten-free oats",
+    "almost gluten free oats",
+    "oats (no added gluten)",
+    "regular or gluten-free pasta",
+    "noodles (gluten-free option available)",
+    "oats. Gluten free? No",
+    "rice. We cannot guarantee that this product is free from nuts or gluten",
+    "rice. May not be suitable for coeliacs",
+  ],
+  statements: [
+    "rice. Free from: nuts, soy, contains: wheat",
+    "rice. No nuts, but wheat",
+    "no preservatives and wheat",
+    "rice. Nuts: No Gluten: Yes",
+    "rice. Contains: zorblax",
+    "rice. May contain other grains",
+  ],
+  brackets: ["sauce (water (wheat), salt", "sauce ((water, barley]))", "bread (potato, rosemary)"],
+  "foreign names": ["tarwebloem", "farinha", "mąka pszenna", "vetemjöl", "小麦粉", "пшеница"],
+};
+
+const HIDDEN_MILK = {
+  typos: ["mlik", "mi1k", "rnilk", "mi|k", "skimmed mild powder", "Magermllchpulver"],
+  claims: ["lactose-free cheese", "dairy-free whey", "not vegan cheese", "rice. Dairy free: no"],
+  "lost commas": ["coconut\nMilk", "dairy free chocolate sugar butter", "milk\nFree from nuts"],
+  compounds: [
+    "Kräuterbutter",
+    "Milchreis",
+    "Soja- Milch- und Eiprodukte",
+    "Haselnussmilchschokolade",
+  ],
+  "foreign names": ["melkpoeder", "leite", "mleko", "mjölk", "牛乳"],
+};
+
+const HARMLESS = {
+  "broken words": ["buck-\nwheat", "Kakao - butter", "zuc - chero"],
+  typos: ["lodized salt", "emulsifyer", "Guarkemmehl"],
+  "named sources": ["corn germ", "modified starch (maize)", "filling (dates, salt)"],
+  claims: ["non-GMO gluten-free oats", "rice. Gluten: no", "rice. Contains no wheat or milk"],
+  advice: ["rice. Keep away from heat.", "rice. Made in a nut-free facility"],
+};
+
+function each(kinds, title, assertion) {
+  describe(title, () => {
+    for (const [kind, endings] of Object.entries(kinds)) {
+      it(kind, () => endings.forEach((ending) => assertion(checkAfterList(ending), ending)));
+    }
+  });
+}
+
+each(HIDDEN_GLUTEN, "gluten is not cleared behind", ({ verdict }, ending) =>
+  assert.notEqual(verdict, "none_found", ending),
+);
+each(HIDDEN_MILK, "milk is not cleared behind", ({ dairy }, ending) =>
+  assert.notEqual(dairy, "none_found", ending),
+);
+each(HARMLESS, "no alarm is raised by harmless", ({ verdict, dairy, unrecognised }, ending) =>
+  assert.deepEqual([verdict, dairy, unrecognised], ["none_found", "none_found", []], ending),
+);
