@@ -7,7 +7,8 @@ export default {
     title: "No guide for “{{text}}”",
     text: "Check the spelling. For a place we don't cover, take our questions with you, and save it if it earns your trust.",
   },
-  origin: "{{country}} menu · {{date}}",
+  // A month such as "2026-07" is read as UTC, and would be June in American time.
+  origin: "{{country}} menu · {{date, datetime(month: long; year: numeric; timeZone: UTC)}}",
   counts: {
     safer: "{{count}} Safer",
     ask: "{{count}} Ask",

@@ -1,12 +1,10 @@
 import { MAX_SPOT_RATING } from "@companion/core";
-import { format } from "date-fns/format";
-import { parseISO } from "date-fns/parseISO";
 import { t } from "i18next";
 
 export const describeLevel = ({ strictness }) => t(`diet.levels.${strictness}.name`);
 
 export const describeOrigin = ({ country, factsDate }) =>
-  t("dining.origin", { country, date: format(parseISO(factsDate), "LLLL y") });
+  t("dining.origin", { country, date: new Date(factsDate) });
 
 export const describeRating = (rating) =>
   t("dining.spots.stars", { rating, most: MAX_SPOT_RATING });
