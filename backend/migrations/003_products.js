@@ -11,9 +11,11 @@ const POSTGRES_SEARCH = [
 const SQLITE_SEARCH = [
   "alter table products add column words text not null default ''",
   // A row's id is its rank above its barcode's 47 bits, so the index gives the best matches first
-  // and a search for a common word stops after one page of them.
+  // and a search for a common word stops after one page of them. That holds for an unfinished
+  // word only if its length is among the prefixes.
   `create virtual table product_search using fts5(
-    words, content = '', contentless_delete = 1, detail = none, tokenize = ascii, prefix = '1 2 3 4'
+    words, content = '', contentless_delete = 1, detail = none, tokenize = ascii,
+    prefix = '1 2 3 4 5 6 7 8 9 10'
   )`,
   `create trigger products_unindex after update on products
     when old.words <> new.words or old.search_rank <> new.search_rank

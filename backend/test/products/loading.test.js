@@ -67,13 +67,15 @@ test("a row that can't be kept whole is skipped, with its line and reason", asyn
     row(2, { traces_tags: { en: "gluten" } }),
     row(3, { ingredients_text: "riz, bl\uFFFD" }),
     row(4, { ingredients_text: "rice, ".repeat(9000) }),
+    row(7, { last_modified_t: "1.7E+09" }),
   ];
   assert.deepEqual(reasonsIn(await load(`${jsonl([row(0), ...faulty])}{"code": "20`)), [
     "2: no barcode of up to 14 digits",
     "3: a field that is neither text nor a list of texts",
     "4: damaged letters (the file must be UTF-8)",
     "5: over 50,000 characters of ingredients and tags",
-    "6: not a JSON object",
+    "6: a last_modified_t that is not plain digits",
+    "7: not a JSON object",
   ]);
   const slipped = [
     row(5, { ingredients_text: "rice,\twheat" }),

@@ -52,10 +52,14 @@ function tagsIn(lists) {
   return [...new Set(tags.map((tag) => tag.trim()))].filter(Boolean);
 }
 
-function faultIn({ hasOddField, name, ingredients, allergens, traces, labels }) {
+function faultIn({ hasOddField, name, ingredients, allergens, traces, labels, modifiedAt }) {
   const evidence = [...ingredients, ...allergens, ...traces].join("");
   if (hasOddField) return "a field that is neither text nor a list of texts";
   if (!evidence && name.length === 0) return "no name, ingredients or allergens";
+  // Taken as undated, an old row would replace a newer record.
+  if (modifiedAt.length > 0 && countIn(modifiedAt) === null) {
+    return "a last_modified_t that is not plain digits";
+  }
   if (evidence.includes("\uFFFD")) return "damaged letters (the file must be UTF-8)";
   if (evidence.length + labels.join().length > MAX_EVIDENCE_LENGTH) {
     return "over 50,000 characters of ingredients and tags";
