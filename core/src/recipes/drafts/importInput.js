@@ -1,8 +1,8 @@
 import { z } from "zod/v3";
-import { DIFFICULTIES } from "../finding/choices.js";
 import { findLink } from "./findLink.js";
 import { MAX_RECIPE_TEXT_LENGTH } from "./limits.js";
 import { readRecipeText } from "./readRecipeText.js";
+import { draftSchema } from "./recipeShapes.js";
 
 /** The stages of an import job between "queued" and its end, in order. */
 export const IMPORT_STAGES = ["fetching", "parsing", "converting"];
@@ -23,39 +23,9 @@ export const pastedRecipeSchema = z.object({
     .refine(Boolean, "no_recipe"),
 });
 
-const words = z.string().nullish();
-const count = z.number().nonnegative().nullish();
-const amount = z.object({ quantity: count, quantityMax: count, unit: words });
-
-const draftLine = amount.extend({
-  plus: amount.nullish(),
-  equivalent: amount.nullish(),
-  packSize: words,
-  name: z.string(),
-  note: words,
-  optional: z.boolean().optional(),
-  text: words,
-  substitutedFrom: words,
-  swapNote: words,
-});
-
-const draft = z.object({
-  sourceUrl: words.transform(findLink),
-  title: z.string(),
-  baseServings: count,
-  yieldText: words,
-  prepMinutes: count,
-  cookMinutes: count,
-  restMinutes: count,
-  totalMinutes: count,
-  difficulty: z.enum(DIFFICULTIES).nullish(),
-  ingredients: z.array(draftLine).min(1),
-  steps: z.array(z.string()),
-});
-
 /** An import job, as far as the app relies on it. */
 export const importJobSchema = z.discriminatedUnion("status", [
   z.object({ status: z.enum(["queued", ...IMPORT_STAGES]), id: z.string() }),
-  z.object({ status: z.literal("ready"), draftRecipe: draft }),
-  z.object({ status: z.literal("failed"), error: words }),
+  z.object({ status: z.literal("ready"), draftRecipe: draftSchema }),
+  z.object({ status: z.literal("failed"), error: z.string().nullish() }),
 ]);

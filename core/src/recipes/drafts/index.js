@@ -18,4 +18,6 @@ export {
 } from "./limits.js";
 export { readRecipeText } from "./readRecipeText.js";
 export { findRecipeFacts, readServings } from "./recipeFacts.js";
-export { answeredRow, recipeFormSchema, recipeFormValues } from "./recipeForm.js";
+export { recipeFormSchema, recipeFormValues } from "./recipeForm.js";
+export { recipeRowSchema } from "./recipeShapes.js";
+export { answeredRow } from "./rows.js";

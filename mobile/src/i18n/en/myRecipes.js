@@ -1,1 +1,107 @@
-export default {};
+const UNREADABLE = "Couldn't read that page";
+const busy = {
+  title: "The server is busy",
+  text: "Wait a minute and try again, or enter the recipe yourself.",
+};
+
+export default {
+  fromLink: "Import from a link",
+  manual: "Enter manually",
+  empty: {
+    title: "No recipes of your own yet",
+    text: "Bring one in from a web page or a video, or type it. Gluten is swapped out for your level.",
+  },
+  stepMisfit: "A step doesn't fit",
+  unchecked: "Has lines not checked",
+  import: {
+    title: "Import recipe",
+    link: "Recipe link",
+    hint: "A web page, or a post on YouTube, TikTok, Instagram, Facebook or Pinterest.",
+    start: "Import",
+    freeLeft_zero: "You have used your {{limit}} free imports. Manual entry is always free.",
+    freeLeft: "{{count}} of {{limit}} free imports left. One counts only when you save it.",
+    stages: {
+      fetching: "Fetching the page",
+      parsing: "Parsing the recipe",
+      converting: "Converting it for your diet",
+    },
+    progress: "Step {{step}} of {{count}}",
+  },
+  failures: {
+    offline: {
+      title: "Import needs a connection",
+      text: "Reconnect and try again. Manual entry works offline.",
+    },
+    unreachable: {
+      title: "Couldn't reach the server",
+      text: "Check your connection and try again, or enter the recipe yourself.",
+    },
+    timeout: {
+      title: UNREADABLE,
+      text: "The import failed: nothing came within 30 seconds. Try again, or enter the recipe yourself.",
+    },
+    unreadable: {
+      title: UNREADABLE,
+      text: "Check the link. Some sites refuse apps: copy the recipe or the video's caption and paste it in.",
+    },
+    url_invalid: { title: UNREADABLE, text: "That isn't a working address. Copy the link again." },
+    no_recipe: {
+      title: "No recipe found",
+      text: "There is no ingredient list at that link. If it is in a comment or only in the video, paste or type it.",
+    },
+    busy,
+    rate_limited: busy,
+  },
+  paste: {
+    title: "Manual entry",
+    label: "Recipe or caption",
+    hint: "Paste it all, or type one ingredient a line and then the steps.",
+    read: "Convert recipe",
+    blank: "Start with a blank recipe",
+  },
+  editor: {
+    draft: "Draft",
+    swapped_zero: "No swaps made",
+    swapped_one: "1 swap made",
+    swapped_other: "{{count}} swaps made",
+    questions_one: "1 line wasn't recognised: answer its question below.",
+    questions_other: "{{count}} lines weren't recognised: answer their questions below.",
+    unsaved: "Compare it with the original. Nothing is kept until you save.",
+    misfits_one: "1 line doesn't fit your diet",
+    misfits_other: "{{count}} lines don't fit your diet",
+    saveAnyway: "Save anyway",
+    saveAnywayBody: "Saving doesn't swap anything. Change what is marked in red before you cook.",
+    title: "Title",
+    statedYield: "The recipe says “{{yieldText}}”. How many people is that?",
+    details: "Optional details",
+    prepTime: "Prep (min)",
+    cookTime: "Cook (min)",
+    totalTime: "Total (min)",
+    timesHint: "Leave the total blank if it is prep plus cook.",
+    difficulty: "Difficulty",
+    meal: "Meal",
+    ingredients: {
+      title: "Ingredients",
+      row: "Ingredient {{number}}",
+      example: "200 g rice",
+      add: "Add an ingredient",
+    },
+    steps: { title: "Method", row: "Step {{number}}", example: "What to do", add: "Add a step" },
+    use: "Use {{name}}",
+    stepMisfit: "This step doesn't fit your diet",
+    stepNames: "It uses {{names}}, which we couldn't swap. Change it yourself.",
+    swapTo: "Change to: {{text}}",
+    swap: "Swap",
+    swapNamed: "Swap {{name}}",
+    swapAll: "Swap all",
+    see: "See {{title}}",
+  },
+  errors: {
+    url_invalid: "Enter a link that starts with http:// or https://.",
+    no_recipe: "No recipe found. Put each ingredient on its own line, such as “200 g rice”.",
+    servings: "Enter how many people it serves, from 1 to {{limit}}.",
+    minutes: "Enter minutes.",
+    no_ingredients: "Add at least one ingredient.",
+    too_many: "A recipe can have at most {{lines}} ingredients.",
+  },
+};

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ADVICE_LOOKS } from "../../components/diet/looks.js";
+import { Notice } from "../../components/Notice.js";
+import { space } from "../../theme/index.js";
+
+export function DraftSummary({ check: { swappedCount, questionCount } }) {
+  const { t } = useTranslation();
+  const sentences = [
+    questionCount > 0 && t("myRecipes.editor.questions", { count: questionCount }),
+    t("myRecipes.editor.unsaved"),
+  ];
+  return (
+    <Notice
+      tone="brown"
+      icon="arrow-left-right"
+      title={t("myRecipes.editor.swapped", { count: swappedCount })}
+      text={sentences.filter(Boolean).join(" ")}
+    />
+  );
+}
+
+/** Pinned, since a change of level can flag a line that is scrolled out of sight. */
+export function MisfitBanner({ count }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.banner}>
+      <Notice
+        role="alert"
+        {...ADVICE_LOOKS.avoid}
+        title={t("myRecipes.editor.misfits", { count })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

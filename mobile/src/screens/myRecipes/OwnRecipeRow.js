@@ -1,0 +1,51 @@
+import { checkDraft, recipeFormValues, withFlags } from "@companion/core";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "../../components/Badge.js";
+import { ADVICE_LOOKS } from "../../components/diet/looks.js";
+import { IconButton } from "../../components/IconButton.js";
+import { Row, Stack } from "../../components/Layout.js";
+import { RecipeCard } from "../../components/recipes/RecipeCard.js";
+import { useProfile } from "../../state/profile.js";
+import { removeOwnRecipe } from "../../state/recipes.js";
+
+export const OwnRecipeRow = memo(function OwnRecipeRow({ stored }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const check = checkDraft(recipeFormValues(stored), profile);
+  const level = t(`diet.levels.${profile.strictness}.name`);
+  const concerns = new Set(check.ingredients.flatMap((line) => line.conflicts));
+  const warnings = [...concerns].map((concern) => t(`diet.conflict.${concern}`, { level }));
+  if (warnings.length === 0 && check.misfitCount > 0) warnings.push(t("myRecipes.stepMisfit"));
+  return (
+    <Row gap="none" top>
+      <Stack fill>
+        <RecipeCard recipe={withFlags(stored)}>
+          {warnings.map((warning) => (
+            <Badge key={warning} {...ADVICE_LOOKS.avoid} label={warning} />
+          ))}
+          {check.questionCount > 0 && (
+            <Badge {...ADVICE_LOOKS.not_checked} label={t("myRecipes.unchecked")} />
+          )}
+        </RecipeCard>
+      </Stack>
+      <Stack gap="sm">
+        <IconButton
+          icon="pencil"
+          size={18}
+          label={t("common.editNamed", { name: stored.title })}
+          onPress={() => navigation.navigate("RecipeEditor", { recipeId: stored.id })}
+        />
+        <IconButton
+          icon="trash"
+          tone="quiet"
+          size={18}
+          label={t("common.deleteNamed", { name: stored.title })}
+          onPress={() => removeOwnRecipe(stored)}
+        />
+      </Stack>
+    </Row>
+  );
+});
