@@ -78,6 +78,11 @@ export class App {
   see = (text) => this.text(text).first().waitFor();
   seeNo = (text) => this.text(text).first().waitFor({ state: "hidden" });
 
+  async pickFile(button, file) {
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tap(button)]);
+    await chooser.setFiles(file);
+  }
+
   audit = async () => assert.deepEqual(await accessFindings(this.page), []);
   doubleTextSize = () => this.page.evaluate(doubleFontSizes);
 

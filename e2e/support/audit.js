@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { TOUCH } from "../../mobile/src/theme/scales.js";
+
+const SMALLEST_TARGET = 44;
 
 async function axeFindings(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -9,7 +10,7 @@ async function axeFindings(page) {
 }
 
 // Runs in the page.
-function layoutFindings(smallest) {
+function inspectLayout(smallest) {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
       (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
@@ -51,13 +52,18 @@ function layoutFindings(smallest) {
   ];
 }
 
-/** Serious and critical axe findings, small touch targets and cut-off text on the current screen. */
+/** Small touch targets and cut-off text on the current screen. */
+export const layoutFindings = (page) => page.evaluate(inspectLayout, SMALLEST_TARGET);
+
+/** Those, and the serious and critical findings of axe. */
 export async function accessFindings(page) {
-  return [...(await axeFindings(page)), ...(await page.evaluate(layoutFindings, TOUCH))];
+  return [...(await axeFindings(page)), ...(await layoutFindings(page))];
 }
 
 // Runs in the page. A phone scales text alone, whereas a browser's zoom scales everything.
 export function doubleFontSizes() {
+  // The tab bar caps its labels with a prop that only phones heed.
+  document.styleSheets[0].insertRule("[role=tablist] { --text-scale: 1.2 }");
   for (const { cssRules } of document.styleSheets) {
     for (const { style } of cssRules) {
       for (const property of ["fontSize", "lineHeight"]) {

@@ -1,6 +1,6 @@
 import { catalogRecipes } from "@companion/core";
 import { screen, within } from "@testing-library/react-native";
-import { openApp, openRecipe, restartApp, tap, type } from "./support/app.js";
+import { openApp, openRecipe, restartApp, switchDiet, tap, type } from "./support/app.js";
 
 const shownTitles = () =>
   screen
@@ -49,4 +49,31 @@ test("a typed pantry ranks recipes, and is still there after a restart", async (
   const card = screen.getByRole("button", { name: "Buttered egg rice" });
   expect(card).toHaveTextContent(/Ready now/);
   expect(screen.getAllByTestId("recipe-card")[0]).toHaveTextContent(/Ready now/);
+});
+
+test("a chip's count is what it gives, and a dead end offers a way out", async () => {
+  await openApp();
+  await tap("Recipes", "tab");
+  const [, count] = screen
+    .getByRole("checkbox", { name: /^Hard, / })
+    .props.accessibilityLabel.split(", ");
+  await tap(/^Hard, /, "checkbox");
+  expect(screen.getByText(`${count} recipes`)).toBeOnTheScreen();
+  await tap(/^15 min, /, "checkbox");
+  expect(screen.getByText("No matches — loosen a filter")).toBeOnTheScreen();
+  await tap(/^Any difficulty · \d+ recipes$/);
+  expect(screen.getByRole("checkbox", { name: /^15 min, / })).toBeChecked();
+  expect(shownTitles()).not.toHaveLength(0);
+});
+
+test("a favourite outlives a restart, and follows its recipe into dairy-free", async () => {
+  await openApp();
+  await openRecipe("Fluffy pancakes");
+  await tap("Favourite", "checkbox");
+  await switchDiet({ toggleDairy: true });
+  expect(screen.getByText("Doesn't fit dairy-free")).toBeOnTheScreen();
+  await restartApp();
+  await tap("Recipes", "tab");
+  await tap("Favourites, 1", "checkbox");
+  expect(screen.getByTestId("recipe-card")).toHaveTextContent(/pancakes.*Dairy-free version/i);
 });

@@ -1,1 +1,1 @@
-export {};
+export { MAX_EXPORT_MEGABYTES, readExport, writeExport } from "./exportFile.js";

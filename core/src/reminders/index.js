@@ -1,1 +1,1 @@
-export {};
+export { plannedReminders } from "./plannedReminders.js";

@@ -5,7 +5,7 @@ import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
 
 /** A pill. As a radio or checkbox it takes `checked`; `count` says what choosing it would give. */
-export function Chip({ label, name, count, icon, role, checked, onPress }) {
+export function Chip({ label, name, count, icon, tone = "green", role, checked, onPress }) {
   const styles = useStyles();
   const shownIcon = checked ? "check" : icon;
   const hasCount = count !== undefined;
@@ -18,7 +18,7 @@ export function Chip({ label, name, count, icon, role, checked, onPress }) {
       style={styles.area}
     >
       <View style={[styles.pill, checked && styles.chosen]}>
-        {shownIcon && <Icon name={shownIcon} size={14} tone={checked ? "onGreen" : "green"} />}
+        {shownIcon && <Icon name={shownIcon} size={14} tone={checked ? "onGreen" : tone} />}
         <Text variant="chip" tone={checked ? "onGreen" : "text"} style={styles.label}>
           {label}
         </Text>

@@ -5,9 +5,9 @@ import { Stack } from "./Layout.js";
 import { Text } from "./Text.js";
 
 /** An empty or failed state. Its children are the buttons for the next step. */
-export function EmptyNotice({ icon, tone = "green", title, text, children }) {
+export function EmptyNotice({ icon, tone = "green", title, text, compact, children }) {
   return (
-    <Stack style={styles.frame}>
+    <Stack style={!compact && styles.frame}>
       <Stack gap="sm" style={styles.message}>
         <IconDisc name={icon} tone={tone} size={58} />
         <Text role="heading" variant="heading" centred>

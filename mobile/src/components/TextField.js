@@ -1,12 +1,25 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { radius, space, textVariants, themedStyles, usePalette } from "../theme/index.js";
 import { Icon } from "./Icon.js";
 import { Stack } from "./Layout.js";
 import { Text } from "./Text.js";
 
-/** `lines` makes it a text area of that height. `accessory` sits inside the box, at its end. */
-export function TextField({ label, hideLabel, hint, error, icon, accessory, lines, ...input }) {
+/**
+ * `lines` makes it a text area of that height, which grows up to `maxLines`. `accessory` sits inside
+ * the box, at its end.
+ */
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  accessory,
+  lines,
+  maxLines = 12,
+  ...input
+}) {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
@@ -26,7 +39,10 @@ export function TextField({ label, hideLabel, hint, error, icon, accessory, line
             setFocused(false);
             input.onBlur?.();
           }}
-          style={[styles.input, lines && [styles.area, { minHeight: heightOf(lines) }]]}
+          style={[
+            styles.input,
+            lines && [styles.area, { minHeight: heightOf(lines), maxHeight: heightOf(maxLines) }],
+          ]}
         />
         {accessory}
       </View>
@@ -72,5 +88,6 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  area: { textAlignVertical: "top" },
+  // A phone grows the box with its text unasked.
+  area: { textAlignVertical: "top", ...Platform.select({ web: { fieldSizing: "content" } }) },
 }));

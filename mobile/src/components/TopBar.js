@@ -50,5 +50,6 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: palette.cardShadow,
   },
   tabInset: { paddingLeft: space.md },
-  title: { flex: 1, minWidth: 100 },
+  // As wide as its words, so that large text moves the buttons down and no word is split.
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: "80%" },
 }));

@@ -1,14 +1,19 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
 import { HomeScreen } from "../screens/home/HomeScreen.js";
+import { trackActivity } from "../state/reminders.js";
 import { FloatingTabBar } from "./FloatingTabBar.js";
 import { screenFor } from "./screenFor";
+import { useReminderTaps } from "./useReminderTaps.js";
 
 const Tab = createBottomTabNavigator();
 const LATER_TABS = ["Recipes", "Check", "List", "EatOut"];
 
 const renderTabBar = (props) => <FloatingTabBar {...props} />;
 
-export function Tabs() {
+export function Tabs({ navigation }) {
+  useEffect(() => trackActivity(), []);
+  useReminderTaps(navigation);
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,3 +1,4 @@
+import { t } from "i18next";
 import { create } from "zustand";
 
 export const useDialog = create(() => ({ question: null, isOpen: false }));
@@ -10,6 +11,17 @@ export function askToConfirm(question) {
   answerDialog(false);
   return new Promise((resolve) => {
     useDialog.setState({ question: { ...question, resolve }, isOpen: true });
+  });
+}
+
+/** Asks before something is lost, in the words of the strings under `scope`. */
+export function confirmLoss(scope, values) {
+  return askToConfirm({
+    title: t(`${scope}.title`),
+    body: t(`${scope}.body`, values),
+    confirmLabel: t(`${scope}.confirm`),
+    cancelLabel: t([`${scope}.cancel`, "common.cancel"]),
+    isDestructive: true,
   });
 }
 

@@ -9,6 +9,7 @@ export const profileSetting = createSetting("profile", {
   dairyFree: false,
   disclaimerAcceptedAt: null,
   userId: null,
+  email: null,
   sundayReminder: false,
   checkInReminder: false,
   lastActiveAt: null,

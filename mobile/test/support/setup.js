@@ -1,7 +1,9 @@
 import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import i18next from "i18next";
 import { migrations } from "../../src/db/migrations/index.js";
+import "../../src/i18n/index.js";
 import { api } from "./fakeApi.js";
 import { device } from "./fakeDevice.js";
 import { storage } from "./fakeSqlite.js";
@@ -14,6 +16,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => require("./fakeDevice.js").netInfo);
 jest.mock("expo-secure-store", () => require("./fakeDevice.js").secureStore);
+jest.mock("expo-camera", () => require("./fakeDevice.js").camera);
+jest.mock("expo-image-manipulator", () => require("./fakeDevice.js").imageManipulator);
+jest.mock("expo-file-system", () => require("./fakeDevice.js").fileSystem);
+jest.mock("expo-sharing", () => require("./fakeDevice.js").sharing);
+jest.mock("expo-document-picker", () => require("./fakeDevice.js").documentPicker);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
@@ -30,6 +37,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 configure({ asyncUtilTimeout: 15_000 });
+
+i18next.options.parseMissingKeyHandler = (key) => {
+  throw new Error(`There is no text for ${key}`);
+};
 
 beforeEach(async () => {
   api.reset();

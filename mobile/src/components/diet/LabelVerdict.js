@@ -5,12 +5,12 @@ import { useProfile } from "../../state/profile.js";
 import { Stack } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { Text } from "../Text.js";
-import { DairyLine } from "./DairyLine.js";
 import { Disclaimer } from "./Disclaimer.js";
 import { LabelEvidence } from "./LabelEvidence.js";
 import { LevelAdvice } from "./LevelAdvice.js";
 import { ADVICE_LOOKS } from "./looks.js";
 import { VerdictCard } from "./VerdictCard.js";
+import { WithDairyLine } from "./WithDairyLine.js";
 
 /** The whole answer on a product record or a pasted label. */
 export function LabelVerdict({ product }) {
@@ -20,18 +20,20 @@ export function LabelVerdict({ product }) {
   const advice = adviceFor(reading.evidence, strictness);
   return (
     <Stack>
-      <VerdictCard
-        look={ADVICE_LOOKS[advice]}
-        subject={product.name}
-        title={t(`diet.verdict.${reading.verdict}`)}
-      >
-        {reading.unknownBecause && (
-          <Text tone="quiet" centred>
-            {t(`diet.unknownBecause.${reading.unknownBecause}`, { limit: MAX_LABEL_LENGTH })}
-          </Text>
-        )}
-        <LevelAdvice advice={advice} />
-      </VerdictCard>
+      <WithDairyLine gluten={advice} dairy={reading.dairy}>
+        <VerdictCard
+          look={ADVICE_LOOKS[advice]}
+          subject={product.name}
+          title={t(`diet.verdict.${reading.verdict}`)}
+        >
+          {reading.unknownBecause && (
+            <Text tone="quiet" centred>
+              {t(`diet.unknownBecause.${reading.unknownBecause}`, { limit: MAX_LABEL_LENGTH })}
+            </Text>
+          )}
+          <LevelAdvice advice={advice} />
+        </VerdictCard>
+      </WithDairyLine>
       {reading.labelConflict && (
         <Notice
           icon="triangle-alert"
@@ -39,7 +41,6 @@ export function LabelVerdict({ product }) {
           text={t("diet.labelConflict.text")}
         />
       )}
-      <DairyLine dairy={reading.dairy} />
       <LabelEvidence text={product.ingredientsText} reading={reading} />
       <Disclaimer />
     </Stack>

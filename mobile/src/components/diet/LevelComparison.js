@@ -49,7 +49,7 @@ const useStyles = themedStyles((palette) => ({
   cells: { alignItems: "stretch" },
   cell: {
     flexGrow: 1,
-    minWidth: "30%",
+    minWidth: "32%",
     padding: space.sm - 2,
     borderWidth: 1.5,
     borderRadius: radius.sm,

@@ -2,8 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { askToConfirm } from "../../state/dialog.js";
+import { confirmLoss } from "../../state/dialog.js";
 
 /**
  * A form that fills a screen. It asks before typed text is lost, and a double tap saves once.
@@ -11,21 +10,12 @@ import { askToConfirm } from "../../state/dialog.js";
  * the screen closes). `isUnsaved` guards a form that holds work before any typing.
  */
 export function useScreenForm({ schema, defaultValues, save, onSaved, isUnsaved = false }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const stage = useRef("editing");
 
   usePreventRemove(isUnsaved || form.formState.isDirty, async ({ data }) => {
-    const mayLeave =
-      stage.current === "done" ||
-      (await askToConfirm({
-        title: t("common.discard.title"),
-        body: t("common.discard.body"),
-        confirmLabel: t("common.discard.confirm"),
-        cancelLabel: t("common.discard.cancel"),
-        isDestructive: true,
-      }));
+    const mayLeave = stage.current === "done" || (await confirmLoss("common.discard"));
     if (mayLeave) navigation.dispatch(data.action);
   });
 
@@ -44,7 +34,8 @@ export function useScreenForm({ schema, defaultValues, save, onSaved, isUnsaved 
     } finally {
       stage.current = "editing";
     }
-    if (saved) close(onSaved && (() => onSaved(saved)));
+    // A slow save can end after the user has left.
+    if (saved && navigation.isFocused()) close(onSaved && (() => onSaved(saved)));
   }
 
   return { ...form, submit, close, isSaving: form.formState.isSubmitting };

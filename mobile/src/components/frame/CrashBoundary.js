@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { Component } from "react";
+import { reportCrash } from "../../services/crashReports.js";
 import { Button } from "../Button.js";
 import { EmptyNotice } from "../EmptyNotice.js";
 
@@ -8,6 +9,10 @@ export class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
   }
 
   render() {

@@ -1,1 +1,36 @@
-export default {};
+export default {
+  title: "Account",
+  optional: "Optional",
+  modes: { signIn: "Sign in", register: "Create account" },
+  syncsNothing:
+    "Everything works signed out. An account syncs nothing: your data stays on this device.",
+  signedIn: "Signed in",
+  signOut: "Sign out",
+  email: "Email",
+  password: "Password",
+  passwordHint: "At least {{limit}} characters. It can't be reset, so keep it somewhere secure.",
+  show: "Show",
+  hide: "Hide",
+  skip: "Continue without an account",
+  failed: "Couldn't sign in",
+  errors: {
+    email_required: "Type your email address.",
+    email_invalid: "That doesn't look like an email address.",
+    password_required: "Type your password.",
+    password_too_short: "Use at least {{limit}} characters.",
+    password_too_long: "That password is too long. Use a shorter one.",
+    wrong_credentials: "The email address or password is wrong.",
+    email_taken: "That address already has an account. Choose Sign in.",
+    rate_limited: "There have been too many tries. Wait a few minutes.",
+    unreachable: "The server didn't answer. Try again, or continue without an account.",
+  },
+  remove: {
+    label: "Delete account",
+    title: "Delete your account?",
+    body: "Your email address and password are erased from the server. The data on this device stays.",
+    confirm: "Delete",
+    done: "Account deleted",
+    failed: "Deleting the account needs a connection.",
+    signInFirst: "Sign in again to delete the account.",
+  },
+};

@@ -17,7 +17,7 @@ export default {
   didYouMean: "Did you mean",
   label: {
     field: "Label text",
-    hint: "Include any “Contains” or “May contain” lines. Reads English, French, German, Spanish and Italian, offline.",
+    hint: "Include any “Contains” or “May contain” lines. Reads English, French, German, Spanish, Italian and Norwegian, offline.",
     clear: "Clear the label",
   },
 };

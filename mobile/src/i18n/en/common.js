@@ -29,6 +29,13 @@ export default {
     confirm: "Discard",
     cancel: "Keep editing",
   },
+  camera: {
+    denied: "Camera access is off",
+    howToAllow: "You can allow it in your device or browser settings.",
+    allow: "Allow the camera",
+    failed: "Couldn't start the camera",
+    mayBeBusy: "Another app may be using it.",
+  },
   crash: { title: "Something went wrong", text: "What you saved is still on this device." },
   startup: {
     title: "Couldn't open your data",

@@ -62,7 +62,7 @@ export default {
       short: "Not checked",
       action: "this isn't checked. Read the pack or ask the maker first.",
     },
-    fine: { action: "nothing here to avoid." },
+    fine: { action: "no gluten here to avoid." },
     ask: { short: "Ask" },
     safer: { short: "Safer" },
   },

@@ -18,6 +18,8 @@ export default {
     too_many: "Add at most {{limit}} items at a time.",
     duplicate: "That is already in your pantry.",
   },
+  flagged_one: "1 item needs a look",
+  flagged_other: "{{count}} items need a look",
   search: "Search the pantry",
   empty: {
     title: "Nothing here yet",

@@ -1,1 +1,64 @@
-export default { title: "Settings", profile: "Profile" };
+export default {
+  title: "Settings",
+  profile: "Profile",
+  shopping: "Shopping",
+  stores: "Stores",
+  noStores: "Group your list by where you shop",
+  about: "About",
+  version: "Gluten-Free Companion {{version}}",
+  disclaimer: "Disclaimer",
+  sources: {
+    title: "Where the guidance comes from",
+    paragraphs: [
+      "The food dictionary and the recipes were written by a language model. The advice has not been reviewed by a clinician, and the recipes have not been tested in a kitchen.",
+      "Restaurant facts are second-hand. Each chain shows their date, and links to its own allergen guide.",
+      "Product records come from Open Food Facts contributors, under the Open Database License.",
+      "Dish pictures are Fluent Emoji, © Microsoft Corporation (MIT License). Icons are Lucide (ISC License), and the typeface is Figtree (SIL Open Font License).",
+    ],
+  },
+  reminders: {
+    title: "Reminders",
+    sundayReminder: {
+      label: "Sunday planning",
+      detail: "Every Sunday at 10:00",
+      title: "Plan your week",
+      body: "See what you can make from your pantry.",
+    },
+    checkInReminder: {
+      label: "Check-in",
+      detail: "Once, after 7 days away",
+      title: "What's for dinner?",
+      body: "It's been a week. See what you can make tonight.",
+    },
+    blocked: "Enable in system settings",
+    unavailable: "Reminders need the installed phone app",
+    failed: "Couldn't set your reminders. Turn them off and on to try again.",
+  },
+  data: "Your data",
+  export: {
+    label: "Export to a file",
+    detail: "Keep a copy, or move to another device",
+    failed: "Couldn't write the file. Check your free storage, then try again.",
+  },
+  restore: {
+    label: "Restore from a file",
+    title: "Replace your data?",
+    body: "All that is on this device gives way to the export of {{date, datetime(dateStyle: long)}}. Its diet is {{level}}, {{dairy}}.",
+    confirm: "Replace",
+    done: "Your data is restored",
+    failed: "Nothing was changed",
+    faults: {
+      unreadable: "That file couldn't be opened.",
+      too_large: "That file is over {{limit}} MB, which is too large for an export.",
+      not_an_export: "That file isn't an export from this app, or it is incomplete.",
+      newer_version: "That export is from a newer version. Update the app first.",
+      damaged: "That export is damaged at {{place}}.",
+    },
+  },
+  deleteAll: {
+    label: "Delete all data",
+    title: "Delete all data?",
+    body: "This erases your profile, pantry, recipes, list and safe spots from this device, and signs you out. It doesn't cancel your subscription.",
+    confirm: "Delete",
+  },
+};

@@ -7,12 +7,13 @@ import { SearchCheck } from "./SearchCheck.js";
 
 const MODES = ["search", "label"];
 
-/** The mode is a route parameter, so that a product that wasn't found can lead to "label". */
+/** Other screens set its `mode` parameter, and the scanner sends each `scan` as a new object. */
 export function CheckScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState("");
+  const { mode = "search", scan } = route.params ?? {};
+  const [typed, setTyped] = useState({ text: "" });
   const [label, setLabel] = useState("");
-  const mode = route.params?.mode ?? "search";
+  const search = scan && typed.after !== scan ? scan.barcode : typed.text;
   return (
     <Page title={t("check.title")} showsDiet>
       <Segments
@@ -22,7 +23,7 @@ export function CheckScreen({ navigation, route }) {
         onChange={(value) => navigation.setParams({ mode: value })}
       />
       {mode === "search" ? (
-        <SearchCheck text={search} onChangeText={setSearch} />
+        <SearchCheck text={search} onChangeText={(text) => setTyped({ text, after: scan })} />
       ) : (
         <LabelCheck text={label} onChangeText={setLabel} />
       )}

@@ -16,7 +16,8 @@ export function LabelCheck({ text, onChangeText }) {
         label={t("check.label.field")}
         hint={t("check.label.hint")}
         error={isTooLong && t("diet.unknownBecause.too_long", { limit: MAX_LABEL_LENGTH })}
-        lines={4}
+        lines={3}
+        maxLines={5}
         autoCorrect={false}
         value={text}
         onChangeText={onChangeText}

@@ -1,1 +1,2 @@
 export { CheckScreen } from "./CheckScreen.js";
+export { ScannerScreen } from "./ScannerScreen.js";

@@ -1,9 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { DairySwitch } from "../../components/diet/DairySwitch.js";
+import { MenuGroup } from "../../components/MenuGroup.js";
 import { Notice } from "../../components/Notice.js";
+import { Section } from "../../components/Section.js";
 import { Text } from "../../components/Text.js";
 import { finishOnboarding } from "../../state/profile.js";
 import { useRecipeSearch } from "../../state/useRecipeSearch.js";
+import { AccountRow } from "../account/AccountRow.js";
 import { StepPage } from "./StepPage.js";
 
 export function DairyStepScreen() {
@@ -21,6 +24,11 @@ export function DairyStepScreen() {
         title={t("onboarding.recipesReady", { count: counts.total })}
         text={t("onboarding.changeLater")}
       />
+      <Section minor title={t("account.optional")}>
+        <MenuGroup>
+          <AccountRow />
+        </MenuGroup>
+      </Section>
     </StepPage>
   );
 }

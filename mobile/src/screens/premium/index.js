@@ -1,1 +1,1 @@
-export {};
+export { PaywallScreen } from "./PaywallScreen.js";

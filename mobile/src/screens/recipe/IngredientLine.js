@@ -23,7 +23,7 @@ function remarksOn({ ingredient, metBy, checkLabel }) {
       tone: "brown",
       text: t("recipe.swappedFrom", { name: ingredient.substitutedFrom }),
     },
-    ingredient.warning && { tone: "amber", text: ingredient.warning },
+    ingredient.swapNote && { tone: "quiet", text: ingredient.swapNote },
   ].filter(Boolean);
 }
 

@@ -1,2 +1,3 @@
+export { DisclaimerScreen } from "./DisclaimerScreen.js";
 export { ProfileScreen } from "./ProfileScreen.js";
 export { SettingsScreen } from "./SettingsScreen.js";

@@ -1,1 +1,1 @@
-export {};
+export { SnapPantryScreen } from "./SnapPantryScreen.js";

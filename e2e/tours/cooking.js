@@ -1,0 +1,37 @@
+export default async function (app, visit) {
+  await visit("Home with an empty pantry");
+  await app.tap(/^What can I make/);
+  await app.see("Your pantry is empty");
+  await visit("What can I make? with an empty pantry");
+  await app.tap("Add pantry items");
+  await visit("empty pantry");
+  await app.type("What do you have?", "eggs, rice, butter, flour, stock cubes, onions, milk");
+  await app.tap("Add");
+  await app.see(/^Added/);
+  await visit("pantry");
+  await app.tap("Edit eggs");
+  await visit("pantry item");
+  await app.tap("Back");
+  await app.tap("What can I make?");
+  await visit("What can I make?");
+  await app.tap("Back");
+  await visit("Home");
+  await app.tap("Recipes", "tab");
+  await visit("Recipes");
+  await app.tap(/^Filter/);
+  await visit("filters");
+  await app.tap("Close");
+  await app.type("Search recipes", "chikken");
+  await visit("no matches");
+  await app.openRecipe("Fluffy pancakes");
+  await visit("recipe");
+  await app.tap(/ butter/);
+  await visit("why");
+  await app.tap("Close");
+  await app.tap(/Change diet/);
+  await app.tap(/^Dairy-free/, "switch");
+  await visit("quick switch");
+  await app.tap("Done");
+  await app.text("Method").scrollIntoViewIfNeeded();
+  await visit("recipe that doesn't fit");
+}

@@ -1,0 +1,2 @@
+/** A phone's barcode reader is built in. */
+export function prepareBarcodeReader() {}

@@ -1,0 +1,2 @@
+/** A closed page can't deliver a reminder. */
+export const notifications = null;

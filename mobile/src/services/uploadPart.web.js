@@ -1,0 +1,3 @@
+export async function uploadPart(uri, name, type) {
+  return new File([await (await fetch(uri)).blob()], name, { type });
+}
