@@ -46,6 +46,12 @@ const SAME_RECIPE = {
     ],
   }),
   "ingredients as one text": recipePage({ recipeIngredient: INGREDIENTS.join("<br>") }),
+  "markup without amounts, which the page has":
+    recipePage({ recipeIngredient: ["plain flour", "eggs", "milk"] }) +
+    article(list(INGREDIENTS) + METHOD),
+  "markup that runs the list together":
+    recipePage({ recipeIngredient: `${INGREDIENTS.join("")} (1 cup)` }) +
+    article(list(INGREDIENTS) + METHOD),
   "a recipe in a graph": scriptPage(
     JSON.stringify({ "@graph": [{}, { ...PANCAKES, "@type": ["Article", "Recipe"] }] }),
   ),
@@ -65,6 +71,9 @@ const SAME_RECIPE = {
     `<h3>Ingredients</h3><button>Scale up</button>${list(INGREDIENTS)}${METHOD}<h3>Comments</h3><p>2 cups rye flour works</p>`,
   ),
   "line breaks and no headings": article(`<p>${INGREDIENTS.join("<br>")}</p>${each(STEPS, "p")}`),
+  "amounts on lines of their own": article(
+    each(["Ingredients", "200 g", "plain flour", "2", "eggs", "300 ml", "milk"], "div") + METHOD,
+  ),
   "a table": article(
     `<b>INGREDIENTS:</b><table><tr><td>200 g<td>plain flour<tr><td>2<td>eggs<tr><td>300 ml<td>milk</table>${METHOD}`,
   ),
@@ -86,6 +95,12 @@ for (const [name, html] of Object.entries(SAME_RECIPE)) {
     assert.deepEqual([title, ingredients, steps], [TITLE, INGREDIENTS, STEPS]);
   });
 }
+
+test("markup without amounts is kept when the page's list lacks one of its foods", () => {
+  const recipeIngredient = ["semolina", "eggs", "milk"];
+  const html = recipePage({ recipeIngredient }) + article(list(INGREDIENTS) + METHOD);
+  assert.deepEqual(extractRecipe(html).ingredients, recipeIngredient);
+});
 
 test("a list further down the page is not lost", () => {
   const sauce = ["2 tbsp soy sauce", "1 tsp honey"];

@@ -24,7 +24,9 @@ test("lines are parsed and converted, and what is absent stays unknown", () => {
 });
 
 test("a group's name is no ingredient, but a line with food after its colon is", () => {
-  const { ingredients } = draft({ ingredients: ["For the crust:", "2 eggs", "To serve: rice"] });
+  const { ingredients } = draft({
+    ingredients: ["For the crust:", "2 eggs", "TO FINISH", "To serve: rice"],
+  });
   assert.deepEqual(
     ingredients.map((line) => line.text),
     ["2 eggs", "To serve: rice"],
@@ -36,6 +38,7 @@ test("servings count people", () => {
     "4",
     "4 servings",
     "Serves 4-6",
+    "Serves 4.0",
     "4 to 6 people",
     "Servings: 4",
     "Serves 4 as a side",

@@ -17,6 +17,7 @@ const SAME_RECIPE = {
   Markdown: `# Quick supper\n**Ingredients:**\n${marked("- [ ] ", LINES)}\n## Steps\n${marked("1. ", STEPS)}`,
   "a numbered list": `Quick supper\nINGREDIENTS (serves 2)\n${marked("1) ", LINES)}\nDIRECTIONS -\n${marked("Step 1: ", STEPS)}`,
   "emoji, nutrition and chatter": `🔥 Quick supper 🔥\n\n420 calories\n43g protein\n5g sugar\n\n${marked("👩🏽‍🍳 ", LINES)}\n.\n${marked("1️⃣ ", STEPS)}\n\nFollow me for more noodles!\n#easy #dinner`,
+  "a pointer and a credit": `Recipe below 👇\n\n${CLEAN}\n\nRecipe by @cook`,
   "group names": `Quick supper\n\nBase\n${marked("- ", LINES.slice(0, 2))}\n\nFor the sauce:\n${LINES[2]}\n\n${marked("", STEPS)}`,
   "one line with commas": `Quick supper! Ingredients: ${LINES.join(", ")} Method: 1. ${STEPS[0]} 2. ${STEPS[1]} #food`,
   "one line with only spaces": `Quick supper Ingredients: ${LINES.join(" ")}. ${STEPS.join(" ")}`,
@@ -88,6 +89,11 @@ test("a list with no amounts, and one that follows the steps, are read", () => {
   }
 });
 
+test("a sentence among the steps is a step, even if it names no food", () => {
+  const steps = [STEPS[0], "It should be done after about ten minutes or a little more.", STEPS[1]];
+  assert.deepEqual(readRecipeText(`${marked("", LINES)}\n\n${marked("", steps)}`).steps, steps);
+});
+
 test("stated servings and times are found, and a step's time is not taken for one", () => {
   const { yieldText, prepTime, cookTime, ingredients } = readRecipeText(
     `Serves 2\nPrep: 5 min\n${marked("", LINES)}\nCook 3 minutes.`,
@@ -105,6 +111,7 @@ test("text with no ingredient list, or past the limit, gives null", () => {
     "Best chicken sandwich ever 🍗 #chicken",
     "3 ingredient cookies\n15 minute pasta",
     "500 calories\n40g protein\n12g fat",
+    "You'll need\nHot sauce: https://shop.example/1\nLoaf pan: https://shop.example/2",
     "Visit us\n12 High Street\n7 days a week",
     CLEAN.padEnd(MAX_RECIPE_TEXT_LENGTH + 1),
   ];

@@ -21,8 +21,9 @@ function linesOf(text) {
 }
 
 function cleanIngredients(texts) {
-  // Among several items, a line break is only wrapping, unless an amount follows it.
-  const unwrap = (text) => (texts.length > 1 ? text.replace(/\s+(?![\s\d¼-¾#-])/g, " ") : text);
+  // Among several items, line breaks are only wrapping, unless an amount or a mark follows one.
+  const isWrapped = (text) => texts.length > 1 && !/[\r\n][ \t]*[\d¼-¾#-]/.test(text);
+  const unwrap = (text) => (isWrapped(text) ? text.replace(/\s+/g, " ") : text);
   return texts
     .flatMap((text) => linesOf(unwrap(text)))
     .map((line) =>

@@ -1,3 +1,4 @@
+import { betterList, isPoorList } from "./betterList.js";
 import { cleanRecipe } from "./cleanRecipe.js";
 import { flattenPage } from "./flattenPage.js";
 import { readJsonLd } from "./readers/jsonLd.js";
@@ -22,5 +23,8 @@ export function extractRecipe(html) {
     found = { ...filledFields(read(source)), ...found };
     if (found.title && found.ingredients && found.steps) break;
   }
-  return cleanRecipe(found);
+  const recipe = cleanRecipe(found);
+  if (!recipe || !isPoorList(recipe.ingredients)) return recipe;
+  const shown = cleanRecipe(filledFields(readPlainPage(source)))?.ingredients ?? [];
+  return { ...recipe, ingredients: betterList(recipe.ingredients, shown) };
 }

@@ -1,6 +1,7 @@
 import { conversionOf } from "../../diet/swaps/convertRecipe.js";
+import { conflictsIn, wordsOf } from "../../diet/swaps/mentions.js";
 import { reviewRecipe } from "../guidance/reviewRecipe.js";
-import { lineOfRow, rowOfLine } from "./rows.js";
+import { lineOfRow, rowOfLine, rowOfStep } from "./rows.js";
 
 function checkLine({ ingredient, advice, questions }, converted) {
   if (ingredient.text === "") return { conflicts: [], questions: [] };
@@ -18,6 +19,29 @@ function checkLine({ ingredient, advice, questions }, converted) {
   };
 }
 
+/** The nouns of the ruled-out foods that a step names more often than before it was edited. */
+function typedFoods({ text, known }, profile) {
+  if (text === known?.text) return [];
+  const [before, after] = [known?.text ?? "", text].map((step) =>
+    conflictsIn(step, profile).map(({ written }) => wordsOf(written).at(-1)),
+  );
+  const countIn = (nouns, noun) => nouns.filter((other) => other === noun).length;
+  return after.filter((noun) => countIn(after, noun) > countIn(before, noun));
+}
+
+/** An author's "flour" means the listed gluten-free flour. One just typed may mean any. */
+function checkStep(row, converted, recipe, profile) {
+  const typed = converted.text === row.text ? typedFoods(row, profile) : [];
+  const ingredients = recipe.ingredients.filter(
+    ({ name }) => !typed.some((noun) => wordsOf(name).includes(noun)),
+  );
+  const { text, ...found } =
+    ingredients.length < recipe.ingredients.length
+      ? conversionOf({ ingredients, steps: [row.text] }, profile).steps[0]
+      : converted;
+  return { ...found, swap: text === row.text ? null : rowOfStep(text) };
+}
+
 /**
  * Checks the editor's values for a profile. Each of `ingredients` and `steps` has its `conflicts`
  * and, where there is one, the row to `swap` it for. `misfitCount` counts those that need a change.
@@ -30,10 +54,7 @@ export function checkDraft(values, profile) {
     ingredients: reviewRecipe(recipe, profile).lines.map((line, at) =>
       checkLine(line, converted.ingredients[at]),
     ),
-    steps: converted.steps.map(({ text, ...found }, at) => ({
-      ...found,
-      swap: text === recipe.steps[at] ? null : { text },
-    })),
+    steps: values.steps.map((row, at) => checkStep(row, converted.steps[at], recipe, profile)),
   };
   const rows = [...checks.ingredients, ...checks.steps];
   return {

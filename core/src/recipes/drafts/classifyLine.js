@@ -91,8 +91,11 @@ function kindOf(line) {
   if (isFact(line) || controls.has(tokens.map(({ word }) => word).join(" "))) return "noise";
   const opener = openers.matchAt(tokens, 0);
   const instruction = instructionKind(line, opener);
-  if (amount && instruction !== "step" && !(line.titled && !amount.unit)) return "amount";
-  if (line.linked || chatter.findAll(tokens).length) return "chatter";
+  const isChatter = () => line.linked || chatter.findAll(tokens).length > 0;
+  // "Recipe by…" and "Loaf pan: https://…" only look as if they opened with a unit.
+  const isMeasured = amount && (/[\d¼-¾]/.test(text) || !isChatter());
+  if (isMeasured && instruction !== "step" && !(line.titled && !amount.unit)) return "amount";
+  if (isChatter()) return "chatter";
   const isShort = tokens.length <= LONGEST_PHRASE;
   const opensGroup =
     opener?.value === "group" && !(foods.length && !/^for the [^:,]+$/i.test(text));

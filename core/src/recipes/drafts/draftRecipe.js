@@ -3,7 +3,8 @@ import { parseIngredientLine } from "../lines/parseIngredientLine.js";
 import { readServings, readTimes } from "./recipeFacts.js";
 
 // Recipe markup has no place for a group's name, so sites list it among the ingredients.
-const GROUP_NAME = /^(?:[^\d¼-¾]{1,50}:|for the(?: [a-z-]+){1,3})$/i;
+const GROUP_NAME =
+  /^(?:[^\d¼-¾]{1,50}:|for the(?: [a-z-]+){1,3}|to (?:serve|finish|garnish|decorate|assemble))$/i;
 const isIngredient = (line, at, lines) => at === lines.length - 1 || !GROUP_NAME.test(line);
 
 /**

@@ -76,7 +76,7 @@ function roleInList(line, { lines, section }) {
 }
 
 /** After a list, a stray "crusty bread" is still an ingredient, until the steps begin. */
-function roleOutsideList(line, { section }, recipe) {
+function roleOutsideList(line, { section, lines }, recipe) {
   if (section === "aside" || isNutrition(line) || line.amount?.isBare) return null;
   if (line.kind === "chatter") return section === "steps" && isMarked(line) ? "step" : null;
   if (section === "steps" || line.kind === "step" || line.kind === "hint") return "step";
@@ -84,7 +84,8 @@ function roleOutsideList(line, { section }, recipe) {
   if (!recipe.ingredients.length && !isListOpen) return null;
   if (line.kind === "prose") {
     if (isListOpen && (line.bulleted || (hasFood(line) && !isSentence(line)))) return "ingredient";
-    return hasFood(line) || line.numbered ? "step" : null;
+    const isAmongSteps = lines.some(({ kind }) => kind === "step");
+    return hasFood(line) || line.numbered || isAmongSteps ? "step" : null;
   }
   if (isMarked(line)) return isListOpen || line.bulleted ? "ingredient" : "step";
   // Where the list has bullets, a line without one needs a food in it to belong.

@@ -54,7 +54,7 @@ export function readTimes({ prepTime, cookTime, totalTime }) {
 function servingsInClause(clause, isWholeText) {
   const { servingWords, yieldFillers } = vocabulary();
   const count = COUNT.exec(clause);
-  if (!count || !/^\d+$/.test(count[1])) return null;
+  if (!count || !/^\d+(?:\.00?)?$/.test(count[1])) return null;
   const wordsOf = (text) =>
     wordsBesideNumbers(tokenize(text)).filter((word) => !yieldFillers.has(word));
   const before = wordsOf(clause.slice(0, count.index));

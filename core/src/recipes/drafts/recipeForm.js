@@ -7,7 +7,7 @@ import {
   MAX_STATED_SERVINGS,
 } from "./limits.js";
 import { readMinutes, readTimes } from "./recipeFacts.js";
-import { lineOfRow, rowOfLine } from "./rows.js";
+import { lineOfRow, rowOfLine, rowOfStep } from "./rows.js";
 
 const orOneBlank = (rows) => (rows.length > 0 ? rows : [{ text: "" }]);
 const typed = (number) => String(number ?? "");
@@ -27,7 +27,7 @@ export function recipeFormValues(recipe = {}) {
     difficulty: recipe.difficulty ?? null,
     meal: recipe.meals?.[0] ?? null,
     ingredients: orOneBlank((recipe.ingredients ?? []).map(rowOfLine)),
-    steps: orOneBlank((recipe.steps ?? []).map((text) => ({ text }))),
+    steps: orOneBlank((recipe.steps ?? []).map(rowOfStep)),
   };
 }
 

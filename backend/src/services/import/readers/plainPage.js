@@ -6,23 +6,27 @@ const MAX_LISTS = 12;
 const NEARBY_LINES = 12;
 const FACTS_REACH = 1500;
 
+const isLoneMeasure = (line) => Boolean(line?.amount?.isBare && line.amount.unit);
+
 /** The page's lines with their offsets. One that is wholly bold works as a heading. */
 function linesOf(page) {
   const bold = page.elements.filter(({ tag }) => tag === "b" || tag === "strong");
   const boldStarts = new Map(bold.map(({ start, end }) => [end, start]));
   const matches = [...page.text.matchAll(/.+/g)];
   if (matches.length > MAX_LINES) return [];
-  return matches.map(({ 0: text, index: start }) => {
+  const lines = matches.map(({ 0: text, index: start }) => {
     const end = start + text.length;
     return { ...classifyLine(text), start, end, isBold: boldStarts.get(end) <= start };
   });
+  return lines.map((line, at) => ({ ...line, followsAmount: isLoneMeasure(lines[at - 1]) }));
 }
 
 const isBrief = (line) => line.tokens.length <= 16;
 const isFoodItem = (line) => line.foods.length > 0 && line.kind === "phrase";
 const hasAmount = (line) =>
   isBrief(line) &&
-  (isMeasuredFood(line) || (isFoodItem(line) && /\d ?[a-z]{1,4}$/.test(line.text)));
+  (isMeasuredFood(line) ||
+    (isFoodItem(line) && (line.followsAmount || /\d ?[a-z]{1,4}$/.test(line.text))));
 const hasUnit = (line) => hasAmount(line) && line.amount?.unit !== null;
 const isHeadingLine = (line) =>
   line.kind === "heading" || line.titled || (line.isBold && isBrief(line));
