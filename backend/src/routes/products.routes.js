@@ -19,7 +19,7 @@ const MESSAGES = {
 export function productRoutes(context) {
   return Router().get(
     "/products",
-    limitRequests(context, { name: "products", limit: 1200, minutes: 1 }),
+    limitRequests(context, { name: "products", limit: 1200, minutes: 1, perInstance: true }),
     checkInput(
       bySchema(query("barcode").optional({ values: "falsy" }), barcodeSchema, MESSAGES),
       bySchema(query("q").optional({ values: "falsy" }), productSearchSchema, MESSAGES),
