@@ -55,3 +55,25 @@ test("acceptance 10, offline list: adding, checking and deleting outlast a resta
   assert.equal(await app.control("honey", "checkbox").isChecked(), true);
   assert.equal(await app.control("2 kg potatoes", "checkbox").isChecked(), false);
 });
+
+test("a long list under another screen draws few rows, and keeps its place", async (t) => {
+  const app = await openApp(t);
+  await app.tap("List", "tab");
+  const letter = (at) => String.fromCharCode(97 + at);
+  const names = Array.from({ length: 200 }, (_, at) => `zorb${letter(at % 20)}${letter(at / 20)}x`);
+  await app.type("Add to the list", names.join("\n"));
+  await app.tap("Add");
+  await app.text(names[0]).hover();
+  await app.page.mouse.wheel(0, 2400);
+  const pencil = app.control(`Edit ${names[30]}`);
+  await pencil.hover();
+  const place = await pencil.boundingBox();
+  await pencil.click();
+  await app.type("Amount", "2");
+  const drawn = await app.page.locator("[role=checkbox]").count();
+  assert.ok(drawn < 60, `${drawn} rows are drawn`);
+  await app.tap("Save");
+  await app.see(`2 ${names[30]}`);
+  await pencil.hover();
+  assert.deepEqual(await pencil.boundingBox(), place);
+});

@@ -6,7 +6,7 @@ export default {
   addedNamed: "Added {{name}}",
   addedMore: "Added more {{name}}",
   alreadyThere: "Already on your list: {{name}}",
-  entry: { label: "Add to the list", placeholder: "2 kg potatoes, eggs" },
+  entry: { label: "Add to the list", placeholder: "2 kg potatoes" },
   errors: {
     empty: "Type what you need, such as “2 kg potatoes”.",
     too_long: "A name can have at most {{limit}} characters.",
@@ -87,7 +87,7 @@ export default {
     count_one: "1 item on the list",
     count_other: "{{count}} items on the list",
     removed: "Deleted {{name}}. Its items stay on your list.",
-    freeLimit: "One store is free. Premium adds as many as you like.",
+    freeLimit: "One store is free. Premium has no limit.",
     errors: {
       empty: "Type the store's name.",
       duplicate: "You already have a store of that name.",

@@ -25,19 +25,21 @@ export const ListTools = memo(function ListTools({ grouping, stores, canShare, o
           onPress={() => navigation.navigate("Shopping")}
           style={styles.main}
         />
-        <IconButton
-          icon="share-2"
-          label={t("grocery.share.button")}
-          disabled={!canShare}
-          onPress={() => shareList({ grouping, stores, profile })}
-          style={styles.tool}
-        />
-        <IconButton
-          icon="store"
-          label={t("grocery.stores.title")}
-          onPress={() => navigation.navigate("Stores")}
-          style={styles.tool}
-        />
+        <Row>
+          <IconButton
+            icon="share-2"
+            label={t("grocery.share.button")}
+            disabled={!canShare}
+            onPress={() => shareList({ grouping, stores, profile })}
+            style={styles.tool}
+          />
+          <IconButton
+            icon="store"
+            label={t("grocery.stores.title")}
+            onPress={() => navigation.navigate("Stores")}
+            style={styles.tool}
+          />
+        </Row>
       </Row>
       <Segments
         label={t("grocery.grouping.label")}
