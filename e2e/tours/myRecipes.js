@@ -8,7 +8,7 @@ Makes 2 pizzas
 1 tsp Nonna's magic dust
 
 Knead for 10 minutes, then leave in a warm place until it has doubled in size.
-Scatter with breadcrumbs and bake.`;
+Bake until golden.`;
 
 const failed = { id: "1", status: "failed", error: "unreadable" };
 
@@ -49,6 +49,7 @@ export default async function (app, visit) {
   await visit("draft");
   await app.type("Servings", "4");
   await visitAt("Instead of soy sauce", "draft, swaps and questions");
+  await app.type("Step 2", "Brush with malt vinegar and bake.");
   await visitAt("Method", "draft, steps");
   await visitAt("Optional details", "draft, details");
 

@@ -68,6 +68,12 @@ test("flour in a step is flagged, whichever flour the lines list", () => {
   }
 });
 
+test("a step that speaks of the dish or of a listed food that fits raises no alarm", () => {
+  const values = formOf({ title: "Pancakes", ingredients: ["200 g flour", "2 eggs"] });
+  const steps = [{ text: "Whisk the gluten-free flour to a batter, then fry the pancakes." }];
+  assert.equal(checkDraft({ ...values, steps }, STRICT).misfitCount, 0);
+});
+
 test("times come back as they were, and a total that is only the sum follows its parts", () => {
   const minutesOf = (recipe) =>
     ["prep", "cook", "rest", "total"].map((part) => recipe[`${part}Minutes`]);

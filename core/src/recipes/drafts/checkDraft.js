@@ -31,13 +31,13 @@ function typedFoods({ text, known }, profile) {
 
 /** An author's "flour" means the listed gluten-free flour. One just typed may mean any. */
 function checkStep(row, converted, recipe, profile) {
-  const typed = converted.text === row.text ? typedFoods(row, profile) : [];
+  const typed = typedFoods({ ...row, text: converted.text }, profile);
   const ingredients = recipe.ingredients.filter(
     ({ name }) => !typed.some((noun) => wordsOf(name).includes(noun)),
   );
   const { text, ...found } =
     ingredients.length < recipe.ingredients.length
-      ? conversionOf({ ingredients, steps: [row.text] }, profile).steps[0]
+      ? conversionOf({ ...recipe, ingredients, steps: [converted.text] }, profile).steps[0]
       : converted;
   return { ...found, swap: text === row.text ? null : rowOfStep(text) };
 }

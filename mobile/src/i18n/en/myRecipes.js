@@ -7,6 +7,8 @@ const busy = {
 export default {
   fromLink: "Import from a link",
   manual: "Enter manually",
+  edit: "Edit",
+  delete: "Delete",
   empty: {
     title: "No recipes of your own yet",
     text: "Bring one in from a web page or a video, or type it. Gluten is swapped out for your level.",
@@ -64,9 +66,9 @@ export default {
     swapped_zero: "No swaps made",
     swapped_one: "1 swap made",
     swapped_other: "{{count}} swaps made",
-    questions_one: "1 line wasn't recognised: answer its question below.",
-    questions_other: "{{count}} lines weren't recognised: answer their questions below.",
-    unsaved: "Compare it with the original. Nothing is kept until you save.",
+    questions_one: "1 line needs your answer.",
+    questions_other: "{{count}} lines need your answer.",
+    unsaved: "Check the draft against the original. Nothing is kept until you save.",
     misfits_one: "1 line doesn't fit your diet",
     misfits_other: "{{count}} lines don't fit your diet",
     saveAnyway: "Save anyway",

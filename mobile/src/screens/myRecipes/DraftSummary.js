@@ -7,8 +7,8 @@ import { space } from "../../theme/index.js";
 export function DraftSummary({ check: { swappedCount, questionCount } }) {
   const { t } = useTranslation();
   const sentences = [
-    questionCount > 0 && t("myRecipes.editor.questions", { count: questionCount }),
     t("myRecipes.editor.unsaved"),
+    questionCount > 0 && t("myRecipes.editor.questions", { count: questionCount }),
   ];
   return (
     <Notice

@@ -2,13 +2,15 @@ import { checkDraft, recipeFormValues, withFlags } from "@companion/core";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Badge } from "../../components/Badge.js";
+import { Button } from "../../components/Button.js";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
-import { IconButton } from "../../components/IconButton.js";
-import { Row, Stack } from "../../components/Layout.js";
+import { Row } from "../../components/Layout.js";
 import { RecipeCard } from "../../components/recipes/RecipeCard.js";
 import { useProfile } from "../../state/profile.js";
 import { removeOwnRecipe } from "../../state/recipes.js";
+import { space } from "../../theme/index.js";
 
 export const OwnRecipeRow = memo(function OwnRecipeRow({ stored }) {
   const { t } = useTranslation();
@@ -20,32 +22,35 @@ export const OwnRecipeRow = memo(function OwnRecipeRow({ stored }) {
   const warnings = [...concerns].map((concern) => t(`diet.conflict.${concern}`, { level }));
   if (warnings.length === 0 && check.misfitCount > 0) warnings.push(t("myRecipes.stepMisfit"));
   return (
-    <Row gap="none" top>
-      <Stack fill>
-        <RecipeCard recipe={withFlags(stored)}>
-          {warnings.map((warning) => (
-            <Badge key={warning} {...ADVICE_LOOKS.avoid} label={warning} />
-          ))}
-          {check.questionCount > 0 && (
-            <Badge {...ADVICE_LOOKS.not_checked} label={t("myRecipes.unchecked")} />
-          )}
-        </RecipeCard>
-      </Stack>
-      <Stack gap="sm">
-        <IconButton
+    <View>
+      <RecipeCard recipe={withFlags(stored)}>
+        {warnings.map((warning) => (
+          <Badge key={warning} {...ADVICE_LOOKS.avoid} label={warning} />
+        ))}
+        {check.questionCount > 0 && (
+          <Badge {...ADVICE_LOOKS.not_checked} label={t("myRecipes.unchecked")} />
+        )}
+      </RecipeCard>
+      <Row wrap style={styles.actions}>
+        <Button
+          kind="link"
           icon="pencil"
-          size={18}
-          label={t("common.editNamed", { name: stored.title })}
+          label={t("myRecipes.edit")}
+          name={t("common.editNamed", { name: stored.title })}
           onPress={() => navigation.navigate("RecipeEditor", { recipeId: stored.id })}
         />
-        <IconButton
+        <Button
+          kind="link"
           icon="trash"
-          tone="quiet"
-          size={18}
-          label={t("common.deleteNamed", { name: stored.title })}
+          label={t("myRecipes.delete")}
+          name={t("common.deleteNamed", { name: stored.title })}
           onPress={() => removeOwnRecipe(stored)}
         />
-      </Stack>
-    </Row>
+      </Row>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: "flex-end", marginTop: -space.gap, marginBottom: space.sm },
 });
