@@ -68,6 +68,13 @@ test("flour in a step is flagged, whichever flour the lines list", () => {
   }
 });
 
+test("a line's warning doesn't hide gluten typed into a step", () => {
+  const values = formOf({ title: "Pizza", ingredients: ["500 g bread flour", "7 g yeast"] });
+  for (const text of ["Brush with malt vinegar.", "Scatter with breadcrumbs."]) {
+    assert.equal(checkDraft({ ...values, steps: [{ text }] }, STRICT).misfitCount, 2, text);
+  }
+});
+
 test("a step that speaks of the dish or of a listed food that fits raises no alarm", () => {
   const values = formOf({ title: "Pancakes", ingredients: ["200 g flour", "2 eggs"] });
   const steps = [{ text: "Whisk the gluten-free flour to a batter, then fry the pancakes." }];

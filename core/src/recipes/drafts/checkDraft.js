@@ -29,11 +29,11 @@ function typedFoods({ text, known }, profile) {
   return after.filter((noun) => countIn(after, noun) > countIn(before, noun));
 }
 
-/** An author's "flour" means the listed gluten-free flour. One just typed may mean any. */
+/** An author's "flour" means the listed one. No line speaks for a food that was just typed. */
 function checkStep(row, converted, recipe, profile) {
   const typed = typedFoods({ ...row, text: converted.text }, profile);
   const ingredients = recipe.ingredients.filter(
-    ({ name }) => !typed.some((noun) => wordsOf(name).includes(noun)),
+    ({ name, warning }) => !typed.some((noun) => warning || wordsOf(name).includes(noun)),
   );
   const { text, ...found } =
     ingredients.length < recipe.ingredients.length
@@ -54,7 +54,9 @@ export function checkDraft(values, profile) {
     ingredients: reviewRecipe(recipe, profile).lines.map((line, at) =>
       checkLine(line, converted.ingredients[at]),
     ),
-    steps: values.steps.map((row, at) => checkStep(row, converted.steps[at], recipe, profile)),
+    steps: values.steps.map((row, at) =>
+      checkStep(row, converted.steps[at], { ...recipe, ...converted }, profile),
+    ),
   };
   const rows = [...checks.ingredients, ...checks.steps];
   return {
