@@ -57,6 +57,14 @@ export class App {
     await this.#load();
   }
 
+  /** Ends the browser's processes with no chance to finish their work. */
+  async kill() {
+    const session = await this.context.browser().newBrowserCDPSession();
+    const { processInfo } = await session.send("SystemInfo.getProcessInfo");
+    // Playwright starts the browser as the leader of its own process group.
+    process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
+  }
+
   async close() {
     await this.context?.close();
     await this.backend?.stop();
@@ -99,6 +107,14 @@ export class App {
     await this.tap("Recipes", "tab");
     await this.type("Search recipes", title);
     await this.tap(new RegExp(`^${title} (\\d|Time)`));
+  }
+
+  /** Starts from Settings. */
+  async restore(text) {
+    const file = { name: "export.json", mimeType: "application/json", buffer: Buffer.from(text) };
+    await this.pickFile("Restore from a file", file);
+    await this.tap("Replace");
+    await this.see("Your data is restored");
   }
 
   async switchDiet({ level, toggleDairy }) {

@@ -45,10 +45,15 @@ test("a scanned barcode is looked up once, and its verdict has the disclaimer", 
 test("a product that isn't found is Unknown, and leads to pasting its label", async () => {
   api.on("GET /products", { status: 404, body: { code: "product_not_found" } });
   await openCheck();
+  await tap("Paste a label", "radio");
+  await type("Label text", "rice, salt");
+  await tap("Search", "radio");
   await search(BARCODE);
   expect(await screen.findByText("Product not found")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "Unknown" })).toBeOnTheScreen();
   await tap("Paste the label");
+  // The label pasted before was another product's.
+  expect(screen.queryByText(ALL_CLEAR)).toBeNull();
   await type("Label text", "rice, salt. May contain wheat");
   expect(screen.getByText("At Strict: avoid it.")).toBeOnTheScreen();
   await switchDiet({ level: "Moderate" });

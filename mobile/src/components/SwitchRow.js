@@ -7,9 +7,15 @@ import { Tappable } from "./Tappable.js";
 export function SwitchRow({ icon, label, detail, value, disabled, onChange }) {
   const styles = useStyles();
   return (
-    <Tappable role="switch" checked={value} disabled={disabled} onPress={() => onChange(!value)}>
+    <Tappable
+      role="switch"
+      checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.legible}
+    >
       <MenuRow icon={icon} label={label} detail={detail}>
-        <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.track, value && styles.trackOn, disabled && styles.unavailable]}>
           <View style={styles.thumb} />
         </View>
       </MenuRow>
@@ -18,6 +24,9 @@ export function SwitchRow({ icon, label, detail, value, disabled, onChange }) {
 }
 
 const useStyles = themedStyles((palette) => ({
+  // A disabled row still has to say why.
+  legible: { opacity: 1 },
+  unavailable: { backgroundColor: palette.outline },
   track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: palette.controlEdge },
   trackOn: { alignItems: "flex-end", backgroundColor: palette.green },
   thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: palette.card },

@@ -12,9 +12,9 @@ export function Tappable({ role = "button", label, checked, disabled, style, ...
       disabled={disabled}
       style={({ pressed }) => [
         styles.area,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     />
   );

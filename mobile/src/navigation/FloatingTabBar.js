@@ -21,6 +21,7 @@ export function FloatingTabBar({ state, navigation, insets }) {
       onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, 10) }]}
     >
+      <View style={styles.floor} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ name }, position) => {
           const isCurrent = position === state.index;
@@ -67,6 +68,15 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.gap,
     paddingHorizontal: space.md,
     pointerEvents: "box-none",
+  },
+  // Hides the slivers of a page that would scroll past beneath the bar.
+  floor: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    top: 44,
+    bottom: 0,
+    backgroundColor: palette.page,
   },
   bar: {
     flexDirection: "row",

@@ -4,14 +4,17 @@ import { claimStorage } from "../services/storageAccess";
 import { loadEntitlement } from "./premium.js";
 import { collections, settings } from "./storedData.js";
 
-/** `status` is loading, ready, or the reason why the data could not be opened. */
+/** `status` is loading, settingsRead, ready, or the reason why the data could not be opened. */
 export const useStartup = create(() => ({ status: "loading" }));
+
+const loadAll = (stores) => Promise.all(Object.values(stores).map((store) => store.load()));
 
 async function loadStoredData() {
   const obstacle = await claimStorage();
   if (obstacle) return obstacle;
-  const stores = [...Object.values(settings), ...Object.values(collections)];
-  await Promise.all([...stores.map((store) => store.load()), loadEntitlement()]);
+  await Promise.all([loadAll(settings), loadEntitlement()]);
+  useStartup.setState({ status: "settingsRead" });
+  await loadAll(collections);
   return "ready";
 }
 

@@ -37,6 +37,14 @@ export function LabelEvidence({ text, reading }) {
   const unread = reading.unrecognised.slice(0, MOST_UNREAD_WORDS);
   return (
     <>
+      {Boolean(text?.trim()) && reading.unknownBecause !== "too_long" && (
+        <Card>
+          <Text role="heading" variant="overline" tone="brown">
+            {t("diet.labelText")}
+          </Text>
+          <MarkedText text={text} highlights={highlights} />
+        </Card>
+      )}
       {groups.map(({ key, level, reason, words }) => (
         <Notice key={key} {...LOOKS[level]} title={[...words].join(", ")} text={reason} />
       ))}
@@ -46,14 +54,6 @@ export function LabelEvidence({ text, reading }) {
           title={t("diet.unreadWords")}
           text={unread.join(", ")}
         />
-      )}
-      {Boolean(text?.trim()) && reading.unknownBecause !== "too_long" && (
-        <Card>
-          <Text role="heading" variant="overline" tone="brown">
-            {t("diet.labelText")}
-          </Text>
-          <MarkedText text={text} highlights={highlights} />
-        </Card>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { formatAmount, swapsFor } from "@companion/core";
+import { swapsFor } from "@companion/core";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../state/profile.js";
 import { Card } from "../Card.js";
@@ -25,9 +25,6 @@ export function SwapList({ name }) {
 function Swap({ swap }) {
   const { t } = useTranslation();
   const details = [
-    swap.name &&
-      swap.ratio !== 1 &&
-      t("diet.swaps.ratio", { ratio: formatAmount({ quantity: swap.ratio }) }),
     swap.note,
     ...swap.brings.map((allergen) => t(`diet.swaps.brings.${allergen}`)),
   ].filter(Boolean);

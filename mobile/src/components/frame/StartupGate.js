@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsOnboarded } from "../../state/profile.js";
 import { startApp, useStartup } from "../../state/startup.js";
 import { fontFiles } from "../../theme/index.js";
 import { Button } from "../Button.js";
@@ -12,12 +13,15 @@ export function StartupGate({ children }) {
   const { t } = useTranslation();
   const [hasFonts, fontError] = useFonts(fontFiles);
   const { status } = useStartup();
+  const isOnboarded = useIsOnboarded();
 
   useEffect(() => {
     startApp();
   }, []);
 
   if (status === "loading" || !(hasFonts || fontError)) return <Spinner />;
+  // Onboarding stores only the profile, so it needn't wait for the database.
+  if (status === "settingsRead") return isOnboarded ? <Spinner /> : children;
   if (status === "ready") return children;
   return (
     <EmptyNotice

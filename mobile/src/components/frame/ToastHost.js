@@ -45,7 +45,7 @@ function Toast({ toast }) {
   }
 
   return (
-    <Animated.View style={[styles.toast, { opacity }]}>
+    <Animated.View style={[styles.toast, !toast.undo && styles.untouchable, { opacity }]}>
       <Icon
         name={toast.isError ? "triangle-alert" : "circle-check"}
         tone={toast.isError ? "red" : "green"}
@@ -77,6 +77,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: palette.overlayShadow,
   },
+  untouchable: { pointerEvents: "none" },
   text: { flexShrink: 1, paddingVertical: space.sm },
   undo: { paddingHorizontal: space.xs },
 }));

@@ -106,7 +106,6 @@ export default {
   swaps: {
     title: "Instead of {{name}}",
     none: "No reliable swap",
-    ratio: "Use {{ratio}} times the amount.",
     brings: { nuts: "Has nuts.", soy: "Has soy.", egg: "Has egg." },
   },
   questions: {

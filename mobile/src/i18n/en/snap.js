@@ -18,7 +18,8 @@ export default {
   unreadable: { title: "Couldn't use that photo", text: "Try again, or choose another one." },
   nothing: { title: "No foods found", text: hint },
   found: "Found in your photo",
-  checkThem: "Untick anything that was misread. Nothing is saved until you add it.",
+  checkThem:
+    "Untick anything that was misread. A photo reads names, not ingredients, so it checks nothing for gluten.",
   owned: "Already in your pantry",
   confirm_zero: "Nothing to add",
   confirm_one: "Add 1 item",

@@ -7,25 +7,25 @@ import { SearchCheck } from "./SearchCheck.js";
 
 const MODES = ["search", "label"];
 
-/** Other screens set its `mode` parameter, and the scanner sends each `scan` as a new object. */
-export function CheckScreen({ navigation, route }) {
+/** Each new `start` parameter sets some of `mode`, `search` and `label`, as after a scan. */
+export function CheckScreen({ route }) {
   const { t } = useTranslation();
-  const { mode = "search", scan } = route.params ?? {};
-  const [typed, setTyped] = useState({ text: "" });
-  const [label, setLabel] = useState("");
-  const search = scan && typed.after !== scan ? scan.barcode : typed.text;
+  const [form, setForm] = useState({ mode: "search", search: "", label: "" });
+  const start = route.params?.start;
+  if (start && start !== form.start) setForm({ ...form, ...start, start });
+  const set = (field) => (value) => setForm({ ...form, [field]: value });
   return (
     <Page title={t("check.title")} showsDiet>
       <Segments
         label={t("check.mode")}
         options={MODES.map((value) => ({ value, label: t(`check.modes.${value}`) }))}
-        value={mode}
-        onChange={(value) => navigation.setParams({ mode: value })}
+        value={form.mode}
+        onChange={set("mode")}
       />
-      {mode === "search" ? (
-        <SearchCheck text={search} onChangeText={(text) => setTyped({ text, after: scan })} />
+      {form.mode === "search" ? (
+        <SearchCheck text={form.search} onChangeText={set("search")} />
       ) : (
-        <LabelCheck text={label} onChangeText={setLabel} />
+        <LabelCheck text={form.label} onChangeText={set("label")} />
       )}
     </Page>
   );

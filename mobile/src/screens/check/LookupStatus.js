@@ -41,7 +41,7 @@ export function LookupStatus({ status, retry }) {
       <Button
         icon="clipboard-paste"
         label={t("products.pasteLabel")}
-        onPress={() => navigation.setParams({ mode: "label" })}
+        onPress={() => navigation.setParams({ start: { mode: "label", label: "" } })}
       />
       {hasFailed && <Button kind="link" label={t("common.tryAgain")} onPress={retry} />}
     </Notice>

@@ -26,7 +26,7 @@ export function ScannerScreen({ navigation }) {
   function lookUp({ data: barcode }) {
     if (hasRead.current) return;
     hasRead.current = true;
-    navigation.popTo("Tabs", { screen: "Check", params: { scan: { barcode } } });
+    navigation.popTo("Tabs", { screen: "Check", params: { start: { search: barcode } } });
   }
 
   return (
