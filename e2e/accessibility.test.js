@@ -21,6 +21,7 @@ for (const file of readdirSync(new URL("tours", import.meta.url))) {
       await prepare?.(app);
       const findings = [];
       await tour(app, async (screen) => {
+        await app.settle();
         findings.push(...(await check(app.page)).map((finding) => `${screen}: ${finding}`));
       });
       assert.deepEqual(findings, []);

@@ -53,8 +53,10 @@ test("filters and the scroll position survive opening a recipe", async (t) => {
   const app = await openApp(t);
   await app.tap("Recipes", "tab");
   await app.tap(/^30 min/, "checkbox");
-  const count = await shownCount(app);
-  const card = app.text((await shownTitles(app))[5]);
+  const [count] = (await app.control(/^30 min/, "checkbox").innerText()).match(/\d+$/);
+  await app.see(`${count} recipes`);
+  await app.page.getByTestId("recipe-card").nth(4).waitFor();
+  const card = app.text((await shownTitles(app))[4]);
   await card.evaluate((title) => title.scrollIntoView({ block: "center" }));
   await card.hover();
   const before = await card.boundingBox();
@@ -63,7 +65,7 @@ test("filters and the scroll position survive opening a recipe", async (t) => {
   await app.tap("Back");
   await card.hover({ trial: true });
   assert.deepEqual(await card.boundingBox(), before);
-  assert.equal(await shownCount(app), count);
+  await app.see(`${count} recipes`);
 });
 
 test("a change of level or dairy reaches Recipes, an open recipe, Pantry and Check", async (t) => {
@@ -84,8 +86,8 @@ test("a change of level or dairy reaches Recipes, an open recipe, Pantry and Che
   await app.seeNo("Doesn't fit dairy-free");
   await app.tap("Back");
   await app.tap("Clear search");
+  await app.see(/^\d{3} recipes · \d+ hidden by your diet/);
   assert.ok((await shownCount(app)) < relaxedCount);
-  await app.see(/\d+ hidden by your diet/);
 
   await app.tap("Check", "tab");
   await app.see(/^At Strict: use it only from a pack labelled gluten-free/);

@@ -6,7 +6,6 @@ const [untransformed, ...alsoUntransformed] = preset.transformIgnorePatterns;
 
 module.exports = {
   preset: "jest-expo",
-  resolver: "react-native-worklets/jest/resolver.js",
   globalSetup: "./scripts/ensureArtwork.js",
   setupFilesAfterEnv: ["./test/support/setup.js"],
   testMatch: ["<rootDir>/test/**/*.test.js"],

@@ -1,4 +1,6 @@
 // Also npm's "prepare" step, so that a packed or git install carries the built app.
+import { join } from "node:path";
+import { precompress } from "./support/precompress.js";
 import { EXPO, EXPO_ENV, MOBILE, run } from "./support/run.js";
 import { whenChanged } from "./support/whenChanged.js";
 
@@ -24,7 +26,7 @@ const build = {
 };
 
 if (!process.env.SKIP_WEB_BUILD) {
-  whenChanged(build, () =>
+  whenChanged(build, () => {
     run(
       "Building the web app (about a minute the first time)",
       [EXPO, "export", "--platform", "web"],
@@ -34,6 +36,7 @@ if (!process.env.SKIP_WEB_BUILD) {
         // `npm pack` keeps standard output for the name of its file.
         stdio: ["ignore", process.stderr, process.stderr],
       },
-    ),
-  );
+    );
+    precompress(join(MOBILE, "dist"));
+  });
 }

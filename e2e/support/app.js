@@ -91,6 +91,12 @@ export class App {
     await chooser.setFiles(file);
   }
 
+  /** Waits for deferred rows and results to be drawn. */
+  settle = () =>
+    this.page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+    );
+
   audit = async () => assert.deepEqual(await accessFindings(this.page), []);
   doubleTextSize = () => this.page.evaluate(doubleFontSizes);
 

@@ -1,8 +1,8 @@
-import express from "express";
+import serveCompressed from "express-static-gzip";
 import helmet from "helmet";
 
 // Expo names a built file after its content: index-HASH.js, font.HASH.ttf, icon.HASH@2x.png.
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.gz)?$/;
 
 /** Helmet's headers, loosened only for the web build's wasm, worker and in-memory pictures. */
 export function securityHeaders() {
@@ -21,10 +21,12 @@ export function securityHeaders() {
 }
 
 export function serveWebApp(webDir) {
-  return express.static(webDir, {
-    setHeaders(res, file) {
-      const forever = "public, max-age=31536000, immutable";
-      res.setHeader("Cache-Control", HASHED_NAME.test(file) ? forever : "no-cache");
+  return serveCompressed(webDir, {
+    serveStatic: {
+      setHeaders(res, file) {
+        const forever = "public, max-age=31536000, immutable";
+        res.setHeader("Cache-Control", HASHED_NAME.test(file) ? forever : "no-cache");
+      },
     },
   });
 }

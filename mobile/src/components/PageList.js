@@ -1,21 +1,28 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { space } from "../theme/index.js";
 import { useBottomSpace } from "./useBottomSpace.js";
 
 // These lists are re-sorted and filtered; holding one row in place would scroll past the best ones.
 const NO_ANCHOR = { disabled: true };
+// How far past the screen rows are drawn. The default doubles the work of each change.
+const DRAW_DISTANCE = 120;
+const NO_ROWS = { data: [], ListEmptyComponent: null, ListFooterComponent: null };
 
 /** A long list with the page's gutters. It takes FlashList's props. */
 export function PageList(props) {
+  // A new screen answers its tap with its frame, and its rows follow.
+  const isFirstFrame = useDeferredValue(false, true);
   const paddingBottom = useBottomSpace();
   const gutters = useMemo(() => ({ paddingHorizontal: space.md, paddingBottom }), [paddingBottom]);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={gutters}
       {...props}
+      {...(isFirstFrame && NO_ROWS)}
     />
   );
 }

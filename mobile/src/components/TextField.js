@@ -34,7 +34,10 @@ export function TextField({
           multiline={Boolean(lines)}
           placeholderTextColor={palette.quiet}
           {...input}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            input.onFocus?.();
+          }}
           onBlur={() => {
             setFocused(false);
             input.onBlur?.();

@@ -7,6 +7,7 @@ import { WelcomeScreen } from "../screens/onboarding/WelcomeScreen.js";
 import { useIsOnboarded } from "../state/profile.js";
 import { usePalette } from "../theme/index.js";
 import { useReducedMotion } from "../theme/motion.js";
+import { restWhileCovered } from "./coveredScreens";
 import { screenFor } from "./screenFor";
 import { Tabs } from "./Tabs.js";
 
@@ -62,7 +63,10 @@ export function AppNavigation() {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={restWhileCovered}
+        screenOptions={{ headerShown: false, freezeOnBlur: true, animation }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -43,6 +43,7 @@ export function createCollection(repository) {
   const collection = {
     repository,
     useItems: () => useStore((state) => state.items),
+    useItem: (id) => useStore((state) => state.items.find((item) => item.id === id)),
     items: () => useStore.getState().items,
     find: (id) => collection.items().find((item) => item.id === id),
 

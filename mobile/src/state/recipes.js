@@ -17,7 +17,7 @@ export function useRecipeIndex() {
 
 /** The recipe with its flags, or undefined once it has been deleted. */
 export function useRecipe(id) {
-  const own = ownRecipes.useItems().find((recipe) => recipe.id === id);
+  const own = ownRecipes.useItem(id);
   return useMemo(
     () => (own ? withFlags(own) : catalogRecipes().find((recipe) => recipe.id === id)),
     [own, id],

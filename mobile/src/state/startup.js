@@ -1,8 +1,11 @@
+import { catalogRecipes } from "@companion/core";
 import { create } from "zustand";
 import { NewerDatabaseError } from "../db/connection.js";
 import { claimStorage } from "../services/storageAccess";
 import { loadEntitlement } from "./premium.js";
 import { collections, settings } from "./storedData.js";
+
+const HEAD_START_MS = 30;
 
 /** `status` is loading, settingsRead, ready, or the reason why the data could not be opened. */
 export const useStartup = create(() => ({ status: "loading" }));
@@ -14,6 +17,8 @@ async function loadStoredData() {
   if (obstacle) return obstacle;
   await Promise.all([loadAll(settings), loadEntitlement()]);
   useStartup.setState({ status: "settingsRead" });
+  // Home needs the catalog, which can be read while the database opens on its own thread.
+  if (settings.profile.value().id) setTimeout(catalogRecipes, HEAD_START_MS);
   await loadAll(collections);
   return "ready";
 }

@@ -12,7 +12,7 @@ export default {
     saved: "Saved",
     sort: "Sort by",
   },
-  any: { maxMinutes: "Any time" },
+  anyTime: "Any time",
   usesPantry: "Uses my pantry",
   favouritesOnly: "Favourites",
   missingLimit_zero: "Nothing missing",

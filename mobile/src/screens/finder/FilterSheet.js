@@ -4,16 +4,15 @@ import { Row, Stack } from "../../components/Layout.js";
 import { Section } from "../../components/Section.js";
 import { Sheet } from "../../components/Sheet.js";
 import { ChoiceChips } from "./ChoiceChips.js";
-import { NO_FILTERS } from "./filterChoices.js";
 
 // What the bar has no room for comes first.
 const GROUPS = ["sort", "meal", "saved", "time", "difficulty", "pantry"];
 
-export function FilterSheet({ choices, total, onChange, onClose }) {
+export function FilterSheet({ total, onReset, onClose }) {
   const { t } = useTranslation();
   const footer = (
     <Row>
-      <Button kind="link" label={t("finder.reset")} onPress={() => onChange(NO_FILTERS)} />
+      <Button kind="link" label={t("finder.reset")} onPress={onReset} />
       <Stack fill>
         <Button label={t("finder.show", { count: total })} onPress={onClose} />
       </Stack>
@@ -23,7 +22,7 @@ export function FilterSheet({ choices, total, onChange, onClose }) {
     <Sheet title={t("finder.filterAndSort")} footer={footer} onClose={onClose}>
       {GROUPS.map((group) => (
         <Section key={group} minor title={t(`finder.groups.${group}`)}>
-          <ChoiceChips wrap choices={choices[group]} onChange={onChange} />
+          <ChoiceChips wrap groups={[group]} />
         </Section>
       ))}
     </Sheet>

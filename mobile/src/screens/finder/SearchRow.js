@@ -6,13 +6,13 @@ import { Tappable } from "../../components/Tappable.js";
 import { Text } from "../../components/Text.js";
 import { radius, space, themedStyles } from "../../theme/index.js";
 
-export function SearchRow({ text, filterCount, onChangeText, onOpenFilters }) {
+export function SearchRow({ text, filterCount, onOpenFilters, ...input }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row style={styles.row}>
       <Stack fill>
-        <SearchField label={t("finder.search")} value={text} onChangeText={onChangeText} />
+        <SearchField label={t("finder.search")} value={text} {...input} />
       </Stack>
       <Tappable
         label={t("finder.openFilters", { count: filterCount })}

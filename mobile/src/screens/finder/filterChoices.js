@@ -12,65 +12,42 @@ export const NO_FILTERS = {
   sort: "match",
 };
 
-const toggled = (values, value) =>
-  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-
-/** Every chip by group: its label, whether it is on, its count, and the change that a tap makes. */
-export function filterChoices(filters, counts, fixedFilters) {
-  const oneOf = (filter, values, labelOf) =>
-    values.map((value) => ({
-      label: labelOf(value),
-      checked: filters[filter] === value,
-      count: counts[filter][value],
-      change: { [filter]: filters[filter] === value ? null : value },
-    }));
-  const anyOf = (filter) => ({
-    label: t(`finder.any.${filter}`),
-    checked: filters[filter] === null,
-    count: counts[filter].any,
-    change: { [filter]: null },
-    isNeutral: true,
-  });
-  const onOrOff = (filter) => {
-    const checked = filters[filter];
-    const choice = {
-      label: t(`finder.${filter}`),
-      checked,
-      count: counts[filter],
-      change: { [filter]: !checked },
-    };
-    return fixedFilters?.[filter] ? [] : [choice];
-  };
-
+/** Every chip by group, as the `filter` and `value` that it stands for. */
+export function filterChoices(fixedFilters = {}) {
+  const chips = (filter, values, labelOf = () => t(`finder.${filter}`)) =>
+    filter in fixedFilters ? [] : values.map((value) => ({ filter, value, label: labelOf(value) }));
   return {
-    time: [
-      ...oneOf("maxMinutes", TIME_LIMITS, (minutes) => t("recipes.minutes", { minutes })),
-      anyOf("maxMinutes"),
-    ],
-    difficulty: DIFFICULTIES.map((difficulty) => ({
-      label: t(`recipes.difficulty.${difficulty}`),
-      checked: filters.difficulties.includes(difficulty),
-      count: counts.difficulties[difficulty],
-      change: { difficulties: toggled(filters.difficulties, difficulty) },
-    })),
+    time: chips("maxMinutes", [...TIME_LIMITS, null], (minutes) =>
+      t(minutes ? "recipes.minutes" : "finder.anyTime", { minutes }),
+    ),
+    difficulty: chips("difficulties", DIFFICULTIES, (level) => t(`recipes.difficulty.${level}`)),
     pantry: [
-      ...onOrOff("usesPantry"),
-      ...oneOf("maxMissing", MISSING_LIMITS, (count) => t("finder.missingLimit", { count })),
+      ...chips("usesPantry", [true]),
+      ...chips("maxMissing", MISSING_LIMITS, (count) => t("finder.missingLimit", { count })),
     ],
-    meal: oneOf("meal", MEALS, (meal) => t(`recipes.meal.${meal}`)),
-    saved: onOrOff("favouritesOnly"),
-    sort: SORTS.map((sort) => ({
-      label: t(`finder.sort.${sort}`),
-      role: "radio",
-      checked: filters.sort === sort,
-      change: { sort },
-      isNeutral: true,
-    })),
+    meal: chips("meal", MEALS, (meal) => t(`recipes.meal.${meal}`)),
+    saved: chips("favouritesOnly", [true]),
+    sort: chips("sort", SORTS, (sort) => t(`finder.sort.${sort}`)),
   };
 }
 
-/** The choices that narrow the results. */
-export const activeChoices = (choices) =>
-  Object.values(choices)
+export const isChosen = (filters, { filter, value }) => [filters[filter]].flat().includes(value);
+
+/** How many recipes a chip would give. A sort has no count. */
+export const countFor = (counts, { filter, value }) =>
+  value === true ? counts[filter] : counts[filter]?.[value ?? "any"];
+
+export function withTapped(filters, choice) {
+  const { filter, value } = choice;
+  const wasChosen = isChosen(filters, choice);
+  if (!Array.isArray(filters[filter]))
+    return { ...filters, [filter]: wasChosen ? NO_FILTERS[filter] : value };
+  const others = filters[filter].filter((other) => other !== value);
+  return { ...filters, [filter]: wasChosen ? others : [...others, value] };
+}
+
+/** How many chips narrow the results. */
+export const countNarrowing = ({ text, sort, ...narrowing }) =>
+  Object.values(narrowing)
     .flat()
-    .filter((choice) => choice.checked && !choice.isNeutral);
+    .filter((value) => value !== null && value !== false).length;

@@ -1,6 +1,6 @@
 import { groupGroceries } from "@companion/core";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
@@ -16,9 +16,12 @@ import { ListTools } from "./ListTools.js";
 import { MoveCheckedButton } from "./MoveCheckedButton.js";
 
 export function Groceries() {
+  return <GroceryList rows={useDeferredValue(groceryItems.useItems())} />;
+}
+
+const GroceryList = memo(function GroceryList({ rows }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const rows = groceryItems.useItems();
   const stores = useStores();
   const [grouping, setGrouping] = useState("store");
   const groups = useMemo(() => groupGroceries(rows, grouping, stores), [grouping, rows, stores]);
@@ -75,7 +78,7 @@ export function Groceries() {
       ListEmptyComponent={empty}
     />
   );
-}
+});
 
 function AssignLink() {
   const { t } = useTranslation();

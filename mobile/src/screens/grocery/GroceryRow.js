@@ -3,29 +3,27 @@ import { t } from "i18next";
 import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card.js";
-import { CheckRow } from "../../components/CheckRow.js";
 import { IconButton } from "../../components/IconButton.js";
-import { removeGrocery, toggleGrocery } from "../../state/groceries.js";
+import { removeGrocery } from "../../state/groceries.js";
 import { space } from "../../theme/index.js";
-import { GroceryText } from "./GroceryText.js";
+import { GroceryCheck } from "./GroceryCheck.js";
 import { SwipeToDelete } from "./SwipeToDelete.js";
 
 export const GroceryRow = memo(function GroceryRow({ entry, showsRecipes }) {
   const navigation = useNavigation();
-  const { id, name, checked } = entry.row;
+  const { id, name } = entry.row;
   const remove = useCallback(() => removeGrocery(id), [id]);
   return (
     <View style={styles.frame}>
       <SwipeToDelete testID={`swipe ${name}`} onDelete={remove}>
         {(isSwiping) => (
           <Card flush style={styles.card}>
-            <CheckRow
-              checked={checked}
-              onPress={() => isSwiping || toggleGrocery(id)}
+            <GroceryCheck
+              entry={entry}
+              showsRecipes={showsRecipes}
+              ignoresTaps={isSwiping}
               style={styles.check}
-            >
-              <GroceryText entry={entry} showsRecipes={showsRecipes} />
-            </CheckRow>
+            />
             <IconButton
               icon="pencil"
               tone="quiet"

@@ -5,10 +5,9 @@ import { useProfile } from "../../state/profile.js";
 import { Warnings } from "./Warnings.js";
 
 /** What to buy, for which recipes, and what to watch for. A checked row keeps its warnings. */
-export function GroceryText({ entry, large, showsRecipes }) {
+export function GroceryText({ entry, large, checked, showsRecipes }) {
   const profile = useProfile();
   const { amount, name, note, recipeTitles, warnings } = describeGrocery(entry, profile);
-  const { checked } = entry.row;
   const tone = checked ? "quiet" : "text";
   return (
     <>

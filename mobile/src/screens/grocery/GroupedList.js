@@ -2,7 +2,6 @@ import { memo, useCallback, useMemo } from "react";
 import { Row, Stack } from "../../components/Layout.js";
 import { ListHeading } from "../../components/ListHeading.js";
 import { PageList } from "../../components/PageList.js";
-import { ListCell } from "./ListCell";
 
 const keyOf = (item) => item.key;
 const typeOf = (item) => (item.row ? "entry" : "heading");
@@ -40,7 +39,6 @@ export function GroupedList({ groups, restTitle, renderEntry, Action, ...list })
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      CellRendererComponent={ListCell}
     />
   );
 }

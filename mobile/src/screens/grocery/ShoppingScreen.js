@@ -1,20 +1,19 @@
 import { groupGroceries } from "@companion/core";
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";
-import { CheckRow } from "../../components/CheckRow.js";
 import { Chip } from "../../components/Chip.js";
 import { ChipRow } from "../../components/ChipRow.js";
 import { EmptyNotice } from "../../components/EmptyNotice.js";
 import { Stack } from "../../components/Layout.js";
 import { Page } from "../../components/Page.js";
 import { Text } from "../../components/Text.js";
-import { groceryItems, toggleGrocery } from "../../state/groceries.js";
+import { groceryItems } from "../../state/groceries.js";
 import { useStores } from "../../state/stores.js";
 import { space } from "../../theme/index.js";
-import { GroceryText } from "./GroceryText.js";
+import { GroceryCheck } from "./GroceryCheck.js";
 import { GroupedList } from "./GroupedList.js";
 import { MoveCheckedButton } from "./MoveCheckedButton.js";
 import { useAwakeScreen } from "./useAwakeScreen.js";
@@ -23,21 +22,17 @@ const EVERY_STORE = "all";
 
 const renderEntry = (entry) => (
   <Card flush style={styles.card}>
-    <CheckRow
-      large
-      checked={entry.row.checked}
-      onPress={() => toggleGrocery(entry.row.id)}
-      style={styles.row}
-    >
-      <GroceryText large entry={entry} />
-    </CheckRow>
+    <GroceryCheck large entry={entry} style={styles.row} />
   </Card>
 );
 
 export function ShoppingScreen({ navigation }) {
   useAwakeScreen();
+  return <Shopping rows={useDeferredValue(groceryItems.useItems())} navigation={navigation} />;
+}
+
+const Shopping = memo(function Shopping({ rows, navigation }) {
   const { t } = useTranslation();
-  const rows = groceryItems.useItems();
   const groups = groupGroceries(rows, "store", useStores());
   const [storeId, setStoreId] = useState(EVERY_STORE);
   const chosen = groups.find((group) => group.id === storeId);
@@ -85,7 +80,7 @@ export function ShoppingScreen({ navigation }) {
       />
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.md, paddingTop: space.sm },

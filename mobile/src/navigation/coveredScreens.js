@@ -1,0 +1,2 @@
+/** The navigators' `screenLayout`. A phone needs none: there, `freezeOnBlur` rests covered screens. */
+export const restWhileCovered = undefined;

@@ -1,2 +1,0 @@
-/** On a phone, FlashList's own cell serves. */
-export const ListCell = undefined;
