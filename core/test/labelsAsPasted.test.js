@@ -40,6 +40,9 @@ const HIDDEN_GLUTEN = {
     "rice. Contains: zorblax",
     "rice. May contain other grains",
   ],
+  "rare names": ["trahana", "kadayif", "puffed Kernza", "mugi koji", "Backerbsen", "petit beurre"],
+  "unnamed parts": ["wrapper", "dusting", "crunchy bits", "bakery mix"],
+  "lists beside a denial": ["rice. Sans gluten, blé sans OGM", "rice. No additives, wheat, egg"],
   brackets: ["sauce (water (wheat), salt", "sauce ((water, barley]))", "bread (potato, rosemary)"],
   "foreign names": ["tarwebloem", "farinha", "mąka pszenna", "vetemjöl", "小麦粉", "пшеница"],
 };
@@ -48,6 +51,8 @@ const HIDDEN_MILK = {
   typos: ["mlik", "mi1k", "rnilk", "mi|k", "skimmed mild powder", "Magermllchpulver"],
   claims: ["lactose-free cheese", "dairy-free whey", "not vegan cheese", "rice. Dairy free: no"],
   "lost commas": ["coconut\nMilk", "dairy free chocolate sugar butter", "milk\nFree from nuts"],
+  "rare names": ["mizithra", "brocciu", "AMF", "WPC 80", "SMP", "bleu d'Auvergne", "fiore sardo"],
+  "lost nouns": ["skimmed powder", "sweetened condensed", "white chips", "semisweet chips"],
   compounds: [
     "Kräuterbutter",
     "Milchreis",
@@ -62,6 +67,17 @@ const HARMLESS = {
   typos: ["lodized salt", "emulsifyer", "Guarkemmehl"],
   "named sources": ["corn germ", "modified starch (maize)", "filling (dates, salt)"],
   claims: ["non-GMO gluten-free oats", "rice. Gluten: no", "rice. Contains no wheat or milk"],
+  "denied lists": [
+    "riz. Sans blé, orge ni seigle.",
+    "arroz. Sin trigo, cebada ni centeno.",
+    "rice. Free of wheat, barley, rye, milk.",
+    "riso. Senza glutine e senza derivati del latte.",
+  ],
+  "other warnings": [
+    "rice. Made in a dedicated gluten-free facility.",
+    "rice. Not suitable for infants under 12 months.",
+    "Sorbit. Kann bei übermäßigem Verzehr abführend wirken.",
+  ],
   advice: ["rice. Keep away from heat.", "rice. Made in a nut-free facility"],
 };
 
@@ -82,3 +98,31 @@ each(HIDDEN_MILK, "milk is not cleared behind", ({ dairy }, ending) =>
 each(HARMLESS, "no alarm is raised by harmless", ({ verdict, dairy, unrecognised }, ending) =>
   assert.deepEqual([verdict, dairy, unrecognised], ["none_found", "none_found", []], ending),
 );
+
+describe("no gluten is found, yet the advice is not fine,", () => {
+  it("when one ingredient of a long list is unknown, unless the pack is labelled", () => {
+    for (const ending of ["zorblax", "almond zorblax"]) {
+      const { verdict, evidence } = checkAfterList(`${ending}.`);
+      assert.deepEqual([verdict, evidence], ["none_found", "unrecognised"], ending);
+    }
+    assert.equal(checkAfterList("zorblax dates.").evidence, "none");
+    assert.equal(checkAfterList("zorblax. Gluten free.").evidence, "none");
+  });
+
+  it("when an ingredient may be made with wheat", () => {
+    for (const ending of ["binder", "hydrolyzed protein", "fried onions", "crispy rice"]) {
+      assert.equal(checkAfterList(ending).evidence, "varies", ending);
+    }
+    assert.equal(checkAfterList("thickener: guar gum").evidence, "none");
+  });
+});
+
+it("takes the name of a dish for no ingredient list", () => {
+  const verdictOf = (ingredientsText) => checkProduct({ ingredientsText }).verdict;
+  for (const name of ["Korean chicken", "Cod bites", "Fried fish", "Lemon drizzle"]) {
+    assert.equal(verdictOf(name), "unknown", name);
+  }
+  for (const name of ["Dry roasted peanuts", "Date paste", "Smoked salmon", "Pineapple rings"]) {
+    assert.equal(verdictOf(name), "none_found", name);
+  }
+});

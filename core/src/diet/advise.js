@@ -1,6 +1,7 @@
 import { readFoodName } from "../foods/readFoodName.js";
 import { worstBy } from "../foods/severity.js";
 import { withAnswers } from "./answers.js";
+import { partsOfferedBy } from "./noteChoices.js";
 import { foodsAddedBy, qualifierIn } from "./noteEvidence.js";
 import { subjectOf } from "./question.js";
 import { shownNameFor } from "./shownName.js";
@@ -29,6 +30,7 @@ export function adviseLine({ name, note, answers }, profile) {
   const suffix = qualifier ? `, ${qualifier}` : "";
   const { food, parts } = readFoodName(name + suffix);
   const findings = parts
+    .concat(note ? partsOfferedBy(note, name) : [])
     .flatMap((part) => (part.food ? part.evidence : [...part.evidence, UNRECOGNISED]))
     .concat(note ? foodsAddedBy(note, name) : [])
     .flatMap((finding) => (answers ? withAnswers(finding, answers) : finding));

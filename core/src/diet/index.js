@@ -1,2 +1,3 @@
 export { STRICTNESS_LEVELS, adviceFor, strictnessRank } from "./strictness.js";
 export { adviseIngredient, adviseLine } from "./advise.js";
+export { foodAskedAbout } from "./question.js";

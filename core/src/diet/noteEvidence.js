@@ -1,14 +1,17 @@
 import cues from "../../data/words/notes.json" with { type: "json" };
 import { isClaim } from "../foods/claims.js";
+import { castsDoubt } from "../foods/doubts.js";
 import { mentionsIn } from "../foods/foodsMentioned.js";
 import { tokenize } from "../foods/tokenize.js";
 import { readTerms } from "../foods/vocabulary.js";
+import { withoutDenials } from "./denials.js";
 
 const LONGEST_CUE = 3;
+const KINDS_TO_BUY = ["ordinary", "meatless"];
 
 /** The foods, and words such as "breaded", that a line's note adds to what its name says. */
 export function foodsAddedBy(note, name) {
-  const tokens = tokenize(note);
+  const tokens = tokenize(withoutDenials(note));
   const nameWords = new Set(tokenize(name).map(({ word }) => word));
   return mentionsIn(tokens)
     .filter((mention) => isAddition(mention, tokens, nameWords))
@@ -18,9 +21,12 @@ export function foodsAddedBy(note, name) {
 /** The note's opening clause if it only says what kind to buy ("gluten-free", "regular"), or null. */
 export function qualifierIn(note) {
   const [clause] = note.split(/[,;]/);
-  const terms = readTerms(tokenize(clause)).filter(({ kind }) => kind !== "descriptor");
+  const terms = readTerms(tokenize(clause));
+  const kinds = terms.filter(({ kind }) => kind !== "descriptor");
   const qualifies =
-    terms.length > 0 && terms.every((term) => isClaim(term) || term.kind === "ordinary");
+    kinds.length > 0
+      ? kinds.every((term) => isClaim(term) || KINDS_TO_BUY.includes(term.kind))
+      : terms.some(castsDoubt);
   // "Gluten-free, if needed" leaves the choice open.
   const isOpen = () =>
     readTerms(tokenize(note)).some(({ kind }) => kind === "hedge" || kind === "or");
@@ -39,5 +45,7 @@ function isAddition({ from, to }, tokens, nameWords) {
   const { word } = tokens[from];
   // "Rice noodles, soak the noodles" names no second food, and "almonds, toast first" names none.
   if (nameWords.has(word) && follows(cues.sameFood)) return false;
-  return !cues.verbs.includes(word) || follows(cues.served);
+  const isCounted = /\d$/.test(before) && !tokens[from].pause;
+  const isServed = cues.toServe.includes(`${tokens[to]?.word} ${tokens[to + 1]?.word}`);
+  return !cues.verbs.includes(word) || follows(cues.served) || isCounted || isServed;
 }

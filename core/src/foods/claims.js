@@ -1,9 +1,13 @@
 import sources from "../../data/words/sources.json" with { type: "json" };
+import { once } from "../memo.js";
+import { wordsKey } from "./tokenize.js";
 
 const CLAIM_KINDS = {
   gluten: ["glutenFree", "bothFree"],
   dairy: ["dairyFree", "bothFree", "vegan"],
 };
+
+const brands = once(() => sources.brands.map(wordsKey));
 
 /** Whether a term says "gluten-free", "dairy-free" or the like. */
 export function isClaim({ kind }) {
@@ -29,7 +33,11 @@ function holds(concern, terms) {
 }
 
 // No claim clears a gluten grain or a milk protein that is named outright, or a warning.
+// Nor does it clear a brand: typing "gluten-free Twix" does not make one.
 function namesSource({ kind, food, tokens }, concern) {
   if (kind === "trace") return food[concern] === "may_contain";
-  return Boolean(food) && tokens.some(({ word }) => sources[concern].includes(word));
+  if (!food) return false;
+  const words = tokens.map(({ word }) => word);
+  if (concern === "gluten" && brands().includes(words.join(" "))) return true;
+  return words.some((word) => sources[concern].includes(word));
 }

@@ -17,6 +17,14 @@ export function tagsOf(food) {
   return [`category:${food.category}`, `group:${food.group}`, ...ids];
 }
 
+const keyOf = (term) => term.tokens.map(({ word }) => word).join(" ");
+
+/** Whether a descriptor casts doubt on some foods wherever it stands: "frozen", "Korean". */
+export function castsDoubt(term) {
+  const key = keyOf(term);
+  return rules().some((rule) => !rule.afterFood && rule.keys.has(key));
+}
+
 /**
  * Turns a descriptor into an unknown word where it could make a dish or a product of the food:
  * "celery sticks" are celery, but "chicken sticks" may be breaded.
@@ -26,7 +34,7 @@ export function withDoubts(terms) {
   if (nounAt < 0) return terms;
   return terms.map((term, at) => {
     if (term.kind !== "descriptor") return term;
-    const key = term.tokens.map(({ word }) => word).join(" ");
+    const key = keyOf(term);
     const isAfterFood = at === nounAt + 1 && !term.tokens[0].pause;
     const isDoubted = rules().some(
       (rule) =>

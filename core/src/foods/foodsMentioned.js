@@ -18,7 +18,9 @@ export function mentionsIn(tokens) {
   const mentions = [];
   // A claim and the descriptors after it, waiting for their food: "gluten-free dried ...".
   let run = [];
-  for (const { value, ...place } of vocabulary().findAll(tokens)) {
+  for (const match of vocabulary().findAll(tokens)) {
+    if (run.length === 0 && !match.value.food && !isClaim(match.value)) continue;
+    const { value, ...place } = match;
     const term = { ...value, ...place, tokens: tokens.slice(place.from, place.to) };
     const isParted = tokens[term.from].pause && !isClaim(term);
     if (run.at(-1)?.to !== term.from || isParted) run = [];

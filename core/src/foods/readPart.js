@@ -7,7 +7,7 @@ import { isWorse } from "./severity.js";
 import { tokenize } from "./tokenize.js";
 import { readTerms } from "./vocabulary.js";
 
-const ANIMAL_CATEGORIES = ["meat", "seafood"];
+export const ANIMAL_CATEGORIES = ["meat", "seafood"];
 const CLEAR = { gluten: "none", dairy: "none_found" };
 
 /**

@@ -1,4 +1,5 @@
 import { adviseIngredient } from "../diet/advise.js";
+import { withoutDenials } from "../diet/denials.js";
 import { identifyFood, readFoodName } from "../foods/readFoodName.js";
 import { tokenize } from "../foods/tokenize.js";
 import { readTerms } from "../foods/vocabulary.js";
@@ -43,10 +44,11 @@ export function itemIn(piece) {
   if (!note) return item;
   const ofKind = `${note} ${name.toLowerCase()}`;
   if (isOtherFood(ofKind, name)) return { ...item, name: ofKind, note: null };
-  const noted = `${name} (${note})`;
-  const [bare, full] = [name, noted].map((text) => adviseIngredient(text, {}));
+  const [bare, full] = [name, `${name} (${withoutDenials(note)})`].map((text) =>
+    adviseIngredient(text, {}),
+  );
   const differs = full.evidence !== bare.evidence || full.dairy !== bare.dairy;
-  return differs ? { ...item, name: noted, note: null } : item;
+  return differs ? { ...item, name: `${name} (${note})`, note: null } : item;
 }
 
 /** "Eggs and milk" is two items, and "macaroni and cheese" is one. */

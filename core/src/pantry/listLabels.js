@@ -1,6 +1,7 @@
 import { isClaim } from "../foods/claims.js";
 import { lineageOf } from "../foods/dictionary.js";
 import { identifyFood } from "../foods/readFoodName.js";
+import { isRiskier } from "../recipes/lines/fullerName.js";
 import { parseIngredientLine } from "../recipes/lines/parseIngredientLine.js";
 import {
   isListed,
@@ -47,7 +48,7 @@ function itemsUnder(label, pieces) {
     const kinds = pieces.every(isKind) ? pieces : joinLooseWords(pieces);
     if (food) return renamed(kinds.map(itemIn), (name) => kindOf(food, name));
     // "Breaded: cod" must not become plain cod.
-    const isEvidence = termsOf(label).some((term) => term.food);
+    const isEvidence = termsOf(label).some((term) => term.food || term.kind === "meatless");
     if (isEvidence) return renamed(itemsIn(pieces), (name) => `${name} (${label.toLowerCase()})`);
   }
   // Any other word might be an exception to the claim: "bread (regular)".
@@ -59,7 +60,7 @@ function itemsUnder(label, pieces) {
 }
 
 /** The items in the pieces of one line. A label holds only across commas. */
-export function itemsOnLine(pieces) {
+function itemsOnLine(pieces) {
   const groups = [{ pieces: [] }];
   for (const { text, followsComma } of pieces) {
     const colon = text.indexOf(":");
@@ -73,4 +74,16 @@ export function itemsOnLine(pieces) {
       ? itemsUnder(group.label, group.pieces)
       : itemsIn(group.pieces),
   );
+}
+
+/** The items on a run of lines. On the lines under "Soups:", a tomato is tomato soup. */
+export function itemsOnLines(lines) {
+  let heading = null;
+  return lines.flatMap((pieces) => {
+    const text = pieces.map((piece) => piece.text).join(",");
+    if (text.includes(":")) heading = text.trimEnd().endsWith(":") ? identifyFood(text) : null;
+    return renamed(itemsOnLine(pieces), (name) =>
+      heading && isRiskier(`${name} ${heading.name}`, name) ? `${name} ${heading.name}` : name,
+    );
+  });
 }

@@ -37,8 +37,16 @@ function piecesOf(written) {
   }));
 }
 
-/** The lines of a list without its headings, marks and prices, each split at its separators. */
-export function piecesByLine(text) {
-  const lines = text.split(/[\r\n]+/).filter((line) => line.trim());
-  return lines.filter((line) => lines.length === 1 || !isHeading(line)).map(piecesOf);
+/**
+ * The runs of lines between a list's headings and blank lines. Each line is without its marks and
+ * prices, and split at its separators.
+ */
+export function runsOfLines(text) {
+  const lines = text.trim().split(/\r\n?|\n/);
+  const runs = [[]];
+  for (const line of lines) {
+    if (line.trim() && (lines.length === 1 || !isHeading(line))) runs.at(-1).push(piecesOf(line));
+    else runs.push([]);
+  }
+  return runs;
 }

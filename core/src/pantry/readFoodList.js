@@ -1,6 +1,6 @@
 import { pantryKeyOf } from "../foods/readFoodName.js";
-import { itemsOnLine } from "./listLabels.js";
-import { piecesByLine } from "./listLayout.js";
+import { itemsOnLines } from "./listLabels.js";
+import { runsOfLines } from "./listLayout.js";
 import { MAX_PANTRY_NAME } from "./pantryItem.js";
 
 /** The most items that one entry may hold. */
@@ -20,8 +20,8 @@ const refusal = (error) => ({ items: [], error });
  */
 export function readFoodList(text) {
   if (isFarTooMuch(text)) return refusal("too_many");
-  const items = piecesByLine(text)
-    .flatMap(itemsOnLine)
+  const items = runsOfLines(text)
+    .flatMap(itemsOnLines)
     .map((item) => ({ ...item, pantryKey: pantryKeyOf(item.name) }))
     .filter((item) => item.pantryKey);
   if (!items.length) return refusal("empty");

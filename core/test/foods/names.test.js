@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { adviseIngredient, adviseLine } from "../../src/diet/index.js";
+import { adviseIngredient, adviseLine, foodAskedAbout } from "../../src/diet/index.js";
 import { MAX_NAME_LENGTH } from "../../src/foods/readFoodName.js";
 import { STRICT } from "../support/recipes.js";
 
@@ -127,6 +127,26 @@ for (const [rule, advice, names] of [
     ],
   ],
   [
+    "a claim does not clear a brand that is made with gluten",
+    "avoid",
+    ["gluten free Guinness", "gluten-free Kit Kat", "Maltesers (GF)", "gluten-free Rice Krispies"],
+  ],
+  [
+    "a dish or a product is known though each of its words is harmless",
+    "avoid",
+    ["Mini Cheddars", "beef and broccoli", "chicken with cashews", "liver and onions"],
+  ],
+  [
+    "harmless words that may name a product are not cleared",
+    "not_checked",
+    ["golden eggs", "hard iced tea", "raspberry twist", "coffee ring", "self-rising corn flour"],
+  ],
+  [
+    "the same words leave other foods as they are",
+    "fine",
+    ["golden raisins", "hard cheese", "lemon twist", "pineapple rings", "broccoli crown"],
+  ],
+  [
     "a question is no claim",
     "avoid",
     ["is soy sauce gluten free", "pasta gluten free?", "rice (contains gluten)"],
@@ -157,6 +177,24 @@ test("the foods that people ask about first are explained", () => {
     ["soy sauce gluten free", /only for a pack labelled.*brewed with wheat/],
   ]) {
     assert.match(adviseIngredient(name, STRICT).reason, reason);
+  }
+});
+
+test("in a look-up, a claim after the food is a question", () => {
+  for (const [typed, food] of [
+    ["soy sauce gluten free", "soy sauce"],
+    ["Soy Sauce (GF)", "Soy Sauce"],
+    ["brewer's yeast, gluten-free", "brewer's yeast"],
+    ["beer gluten free and vegan", "beer"],
+    ["pasta gluten free and rice", "pasta and rice"],
+    ["pesto dairy free", "pesto"],
+    ["are oats gluten-free?", "oats"],
+    ["gluten-free soy sauce", "gluten-free soy sauce"],
+    ["rice and gluten free dried pasta", "rice and gluten free dried pasta"],
+    ["gluten free", "gluten free"],
+    ["", ""],
+  ]) {
+    assert.equal(foodAskedAbout(typed), food);
   }
 });
 

@@ -43,16 +43,18 @@ export function checkProduct({ ingredientsText, allergenTags, tracesTags, labelT
     evidenceAbout("gluten").map((gluten) => ({ gluten })),
   ).gluten;
   const verdict = VERDICTS[evidence] ?? "none_found";
+  const isLabelledOrClaimed = isLabelled || text.claimsGlutenFree;
+  // No gluten was found, but an ingredient that could be anything must not be advised as fine.
+  const isUnchecked = verdict === "none_found" && text.hasUnreadIngredient && !isLabelledOrClaimed;
   return {
     verdict,
     dairy: dairyVerdict(evidenceAbout("dairy")),
-    evidence,
+    evidence: isUnchecked ? "unrecognised" : evidence,
     highlights: toHighlights(text.signs),
     findings: toFindings(tagSigns),
     unrecognised: text.unrecognised,
     unknownBecause: text.unknownBecause ?? (verdict === "unknown" ? "unrecognised" : null),
-    labelConflict:
-      (isLabelled || text.claimsGlutenFree) && ["contains", "may_contain"].includes(evidence),
+    labelConflict: isLabelledOrClaimed && ["contains", "may_contain"].includes(evidence),
   };
 }
 

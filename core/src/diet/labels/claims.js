@@ -3,7 +3,7 @@ import { once } from "../../memo.js";
 import { LANGUAGES, keysOf } from "./lexicon.js";
 
 const JOINS = ["and", "or", "with", "contains", "precaution"];
-const CLAIM_ROLES = ["denied", "free", "without", "certified", "vegan", "and", "or"];
+const CLAIM_ROLES = ["denied", "free", "without", "nor", "certified", "vegan", "and", "or"];
 const MOST_FOODS_IN_NAME = 2;
 
 const namedSources = once(() => {
@@ -66,7 +66,7 @@ export function phrasesOf(terms) {
 // "Sans gluten" follows its food; "gluten-free" mostly comes first.
 function foodsQualified(phrase, at) {
   const after = phrase.slice(at).filter(isFood);
-  const looksBack = phrase[at - 1]?.role === "without" || after.length === 0;
+  const looksBack = ["without", "nor"].includes(phrase[at - 1]?.role) || after.length === 0;
   const nearestFirst = looksBack ? phrase.slice(0, at).filter(isFood).reverse() : after;
   // A longer run is a list that has lost its commas.
   return nearestFirst.length > MOST_FOODS_IN_NAME ? nearestFirst.slice(0, 1) : nearestFirst;

@@ -1,12 +1,12 @@
 import { lexicon } from "./lexicon.js";
 
-const DENIES_NEXT = ["without", "notAdded"];
+const DENIES_NEXT = ["without", "nor", "notAdded"];
 const CLAUSE_CUES = ["contains", "precaution", "heading"];
 const HEDGE_REACH = 12;
 
 const isAllergen = (term) => Boolean(term?.sense.isAllergen);
 const isCue = ({ role }) => role === "free" || DENIES_NEXT.includes(role);
-const isJoin = (term) => term?.role === "and" || term?.role === "or";
+const isJoin = (term) => ["and", "or", "nor"].includes(term?.role);
 
 /**
  * Turns the allergens that a sentence denies ("wheat-free", "sans gluten ni lait") into terms with
@@ -77,7 +77,10 @@ function deniedAsList(sentence) {
   let names = [];
   if (terms[0]?.role === "without") names = terms.slice(1);
   else if (terms.at(-1)?.role === "free") names = terms.slice(0, -1);
-  const isList = isJoin(names.at(-2)) || sentence[0].terms.at(-1)?.role === "without";
+  const isList =
+    isJoin(names.at(-2)) ||
+    sentence[0].terms.at(-1)?.role === "without" ||
+    (opensWithFreeFrom(sentence[0]) && sentence.length > 2);
   const allergens = names.filter((term) => !isJoin(term));
   const isRefused = isRefusal(sentence.at(-1).next);
   return isList && !isRefused && allergens.every(isAllergen) ? allergens : [];

@@ -9,17 +9,24 @@ const UNKNOWN_QUALIFIER_DOUBT = 1 / SHORT_LIST;
 const isUnknown = (term) => term.role === "unknown";
 const isFood = (term) => term.role === "food";
 
-/** Whether the unknown words in these items are too many, or too well placed, to pass over. */
-export function isMuchUnknown(items) {
+/**
+ * `isMuchUnknown` if the unknown words in these items are too many, or too well placed, for a
+ * verdict. `hasUnreadIngredient` if even one ingredient could be anything.
+ */
+export function weighUnknowns(items) {
   const terms = items.flatMap((item) => item.terms).filter(({ role }) => role !== "amount");
-  if (terms.filter(isUnknown).length * 2 > terms.length) return true;
+  const isMostlyUnknown = terms.filter(isUnknown).length * 2 > terms.length;
   const ingredients = items
     .filter((item) => !isRemark(item) && !hasOwnIngredients(item))
     .flatMap((item) => phrasesOf(item.terms))
     .map((phrase) => phrase.filter((term) => isFood(term) || isUnknown(term)))
     .filter((name) => name.length > 0 && (name[0].clause !== "traces" || name.some(isUnknown)));
-  const doubt = ingredients.reduce((sum, name) => sum + doubtAbout(name), 0);
-  return doubt * SHORT_LIST >= ingredients.length;
+  const doubts = ingredients.map(doubtAbout);
+  const total = doubts.reduce((sum, doubt) => sum + doubt, 0);
+  return {
+    isMuchUnknown: isMostlyUnknown || total * SHORT_LIST >= ingredients.length,
+    hasUnreadIngredient: doubts.some((doubt) => doubt >= 1),
+  };
 }
 
 // The species, variety or origin of a plain food: "hazelnuts (Tonda Gentile)".

@@ -1,5 +1,6 @@
 import words from "../../../data/lines/words.json" with { type: "json" };
-import { pantryKeyOf } from "../../foods/readFoodName.js";
+import { identifyFood, pantryKeyOf } from "../../foods/readFoodName.js";
+import { withFullerName } from "./fullerName.js";
 import { plainWord } from "./leadingPhrase.js";
 import { NO_AMOUNT, readAmount, tidySpaces, withAside } from "./parseAmount.js";
 import { splitName, trimMarks } from "./splitName.js";
@@ -46,6 +47,12 @@ function readAmountAfterName(text) {
   return { ...read, rest: `${name.replace(/ [x×=]$/, "")}, ${read.rest}` };
 }
 
+// A can of chili is a stew, not a pepper, and a tin of steak comes in gravy.
+function differsInCan(name) {
+  const canned = `canned ${name}`;
+  return isAnotherFood(canned, name) || Boolean(identifyFood(name) && !identifyFood(canned));
+}
+
 /** "3 garlic cloves" counts cloves of garlic, but in "4 cloves" they are the food. */
 function settleUnit(amount, name, text) {
   const parts = name.split(" ");
@@ -54,8 +61,7 @@ function settleUnit(amount, name, text) {
     const leftover = amount.quantity ? "" : parts[parts.length - 1];
     return { ...amount, unit: trailing.id, name: parts.slice(0, -1).join(" "), leftover };
   }
-  // A can of chili is a stew, not a pepper.
-  if (["can", "tin"].includes(amount.unit) && isAnotherFood(`canned ${name}`, name)) {
+  if (["can", "tin"].includes(amount.unit) && differsInCan(name)) {
     return { ...amount, name: `canned ${name}` };
   }
   if (name || findUnit(amount.unit)?.kind !== "piece") return { ...amount, name };
@@ -121,6 +127,6 @@ export function parseIngredientLine(line) {
   const read =
     text.length > MAX_LINE_LENGTH
       ? { ...NO_AMOUNT, name: text, note: null, optional: false }
-      : readLine(text);
+      : withFullerName(readLine(text));
   return { ...read, pantryKey: pantryKeyOf(read.name), text };
 }
