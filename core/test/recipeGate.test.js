@@ -77,3 +77,17 @@ test("a recipe with no lines is not cleared", () => {
   assert.equal(recipeFits(recipeOf("Blank", []), STRICT), false);
   assert.equal(withFlags(recipeOf("Blank", [])).isDairyFree, false);
 });
+
+test("one part of the time is not the total", () => {
+  const totalOf = ([prepMinutes, cookMinutes, totalMinutes]) =>
+    withFlags(recipeOf("Rice", ["rice"], { prepMinutes, cookMinutes, totalMinutes })).totalMinutes;
+  const times = [
+    [10, null],
+    [null, 10],
+    [10, 0],
+    [10, null, 10],
+    [10, null, 45],
+    [20, null, 10],
+  ];
+  assert.deepEqual(times.map(totalOf), [null, null, 10, 10, 45, 20]);
+});

@@ -68,6 +68,15 @@ test("flour in a step is flagged, whichever flour the lines list", () => {
   }
 });
 
+test("a bake typed into a step is flagged, though the lines could make one", () => {
+  const values = formOf({ ingredients: ["200 g flour", "2 eggs"] });
+  const { steps } = checkDraft(
+    { ...values, steps: [{ text: "Add 50 g crushed biscuits." }] },
+    STRICT,
+  );
+  assert.deepEqual(steps[0].names, ["biscuits"]);
+});
+
 test("a line's warning doesn't hide gluten typed into a step", () => {
   const values = formOf({ title: "Pizza", ingredients: ["500 g bread flour", "7 g yeast"] });
   for (const text of ["Brush with malt vinegar.", "Scatter with breadcrumbs."]) {
@@ -85,7 +94,14 @@ test("times come back as they were, and a total that is only the sum follows its
   const minutesOf = (recipe) =>
     ["prep", "cook", "rest", "total"].map((part) => recipe[`${part}Minutes`]);
   const parts = { prepTime: "10", cookTime: "20" };
-  for (const times of [{}, { totalTime: "45" }, parts, { ...parts, totalTime: "90" }]) {
+  const prepOnly = [{ prepTime: "10" }, { prepTime: "10", totalTime: "10" }];
+  for (const times of [
+    {},
+    { totalTime: "45" },
+    parts,
+    { ...parts, totalTime: "90" },
+    ...prepOnly,
+  ]) {
     assert.deepEqual(minutesOf(recipeFormSchema.parse(formOf(times))), minutesOf(draftOf(times)));
   }
   assert.equal(recipeFormSchema.parse({ ...formOf(parts), cookTime: "5" }).totalMinutes, 15);

@@ -21,7 +21,7 @@ for (const [line, expected] of [
   ["1 cup buttermilk", "1 cup soy milk, soured with 1 tbsp lemon juice per cup"],
   ["2 tbsp butter or olive oil", "2 tbsp olive oil"],
   ["8 corn or flour tortillas", "8 corn tortillas"],
-  ["1 scoop chocolate or vanilla ice cream", "1 scoop dairy-free vanilla ice cream"],
+  ["1 scoop chocolate or vanilla ice cream", "1 scoop dairy-free chocolate ice cream"],
   ["4 slices rye or white bread", "4 slices gluten-free bread"],
   ["salsa and sour cream", "salsa and dairy-free sour cream"],
   ["1 lb pasta (such as penne, shells, etc.)", "1 lb gluten-free pasta"],

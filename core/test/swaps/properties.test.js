@@ -2,9 +2,15 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { allFoods } from "../../src/foods/dictionary.js";
-import { adviseIngredient, adviseLine, catalogRecipes, convertRecipe } from "../../src/index.js";
+import {
+  adviseIngredient,
+  adviseLine,
+  catalogRecipes,
+  convertRecipe,
+  reviewRecipe,
+} from "../../src/index.js";
 import { converted, PROFILES } from "../support/conversion.js";
-import { DAIRY_FREE } from "../support/recipes.js";
+import { DAIRY_FREE, recipeOf } from "../support/recipes.js";
 
 const oneOf = (text) => fc.constantFrom(...text.split("|"));
 const filled = (templates, food) =>
@@ -37,6 +43,12 @@ const recipes = fc.record({
 });
 const profiles = fc.constantFrom(...PROFILES);
 
+function assertNoStepSlips(recipe, profile) {
+  reviewRecipe(recipe, profile).steps.forEach((misfits, at) => {
+    if (misfits.length > 0) assert.match(recipe.steps[at], /\((?:may )?contain/);
+  });
+}
+
 function assertNothingSlips({ ingredients }, profile) {
   for (const line of ingredients) {
     const isRuledOut = adviseLine(line, profile).conflicts.length > 0;
@@ -44,18 +56,30 @@ function assertNothingSlips({ ingredients }, profile) {
   }
 }
 
-test("a line that is still ruled out has a warning, and converting twice changes nothing", () => {
+test("a line or step that is still ruled out has a warning, and converting twice changes nothing", () => {
   fc.assert(
     fc.property(recipes, profiles, (source, profile) => {
       const recipe = converted(source, profile);
       assertNothingSlips(recipe, profile);
+      assertNoStepSlips(recipe, profile);
       assert.deepEqual(convertRecipe(recipe, profile), recipe);
     }),
     { seed: 1, numRuns: 800 },
   );
 });
 
-test("the same holds for the whole catalog made dairy-free", () => {
+test("a recipe fits exactly when no line and no step is marked", () => {
+  fc.assert(
+    fc.property(recipes, profiles, ({ title, lines, steps }, profile) => {
+      const review = reviewRecipe(recipeOf(title, ["salt", ...lines], { steps }), profile);
+      const marks = [...review.lines.flatMap(({ blocks }) => blocks), ...review.steps.flat()];
+      assert.equal(review.fits, marks.length === 0);
+    }),
+    { seed: 3, numRuns: 800 },
+  );
+});
+
+test("the whole catalog is made dairy-free, once and for all", () => {
   for (const original of catalogRecipes()) {
     const recipe = convertRecipe(original, DAIRY_FREE);
     assertNothingSlips(recipe, DAIRY_FREE);

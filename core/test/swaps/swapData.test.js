@@ -3,9 +3,9 @@ import { test } from "node:test";
 import { z } from "zod/v3";
 import dairy from "../../data/swaps/dairy.json" with { type: "json" };
 import gluten from "../../data/swaps/gluten.json" with { type: "json" };
+import makings from "../../data/swaps/makings.json" with { type: "json" };
 import recipes from "../../data/swaps/recipes.json" with { type: "json" };
 import roles from "../../data/swaps/roles.json" with { type: "json" };
-import steps from "../../data/swaps/steps.json" with { type: "json" };
 import words from "../../data/swaps/words.json" with { type: "json" };
 import { recipeToSee } from "../../src/diet/swaps/recipeToSee.js";
 import { allFoods, foodById } from "../../src/foods/dictionary.js";
@@ -107,17 +107,18 @@ test("a recipe that a warning points to exists and fits the profile", () => {
 });
 
 test("the cues name only foods and groups that the dictionary has", () => {
-  const groups = [
-    roles.doughGroups,
-    words.flavorGroups,
-    steps.boughtGroups,
-    steps.madeGroups,
-    ...Object.values(steps.makings),
+  const groups = [roles.doughGroups, words.flavorGroups, makings.boughtGroups, makings.flourGroups];
+  const ids = [
+    roles.raisingAgents,
+    roles.savoryFoods,
+    words.broadNouns,
+    makings.flours,
+    ...Object.values({ ...words.alreadyHas, ...makings.preparations }),
+    ...makings.foods.flatMap(({ foods, from }) => [foods, from]),
   ];
-  const ids = [roles.raisingAgents, roles.savoryFoods, words.broadNouns, steps.madeFoods];
   const all = [...ids.flat(), ...groups.flat().map((group) => `group:${group}`)];
   assert.deepEqual(
-    all.filter((id) => !isKnown(id)),
+    all.filter((id) => id !== "unrecognised" && !isKnown(id.replace("kept:", "group:"))),
     [],
   );
 });

@@ -47,6 +47,11 @@ test("a dairy swap keeps to the gluten level, and says what it brings", () => {
   );
 });
 
+test("a swap doesn't bring in what the original already has", () => {
+  const broughtBy = (name) => swapsFor(name, DAIRY_FREE)[0].brings;
+  assert.deepEqual(["soy sauce", "kecap manis", "Marmite"].map(broughtBy), [[], [], ["soy"]]);
+});
+
 for (const profile of PROFILES) {
   const label = `${profile.strictness}${profile.dairyFree ? ", dairy-free" : ""}`;
 

@@ -10,7 +10,7 @@ export function conversionOf({ title, ingredients, steps = [] }, profile) {
   const converted = ingredients.map((line) => convertLine(line, { profile, context }));
   const lines = converted.map(({ line }) => line);
   const changes = converted.flatMap((each) => each.changes);
-  const listing = once(() => listingOf({ title, lines, changes }, profile));
+  const listing = once(() => listingOf({ title, ingredients: lines, steps }, changes));
   return {
     ingredients: lines,
     steps: steps.map((step) => convertStep(step, listing, profile)),

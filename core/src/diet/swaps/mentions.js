@@ -7,6 +7,9 @@ import { adviceFor } from "../strictness.js";
 
 const LONGEST_COMPOUND = 3;
 
+/** Rules out every food that any profile does. */
+export const STRICTEST = { strictness: "strict", dairyFree: true };
+
 export const wordsOf = (text) => tokenize(text ?? "").map(({ word }) => word);
 const isKindOf = (food, broader) => lineageOf(food).some(({ id }) => id === broader.id);
 
@@ -37,11 +40,13 @@ export function joinMentions(mentions, text) {
   return { food, from, start, to: last.to, end: last.end, written: text.slice(start, last.end) };
 }
 
-/** Joins the mentions that only a space parts. */
-export function joinNeighbors(mentions, text) {
+/** Joins the mentions that only a space parts, if they are of one `kindOf`. */
+export function joinNeighbors(mentions, text, kindOf = () => null) {
   const runs = [];
   for (const [at, mention] of mentions.entries()) {
-    const continues = at > 0 && text.slice(mentions[at - 1].end, mention.start) === " ";
+    const before = mentions[at - 1];
+    const continues =
+      before && text.slice(before.end, mention.start) === " " && kindOf(before) === kindOf(mention);
     if (continues) runs.at(-1).push(mention);
     else runs.push([mention]);
   }

@@ -1,6 +1,7 @@
 import dairy from "../../../data/swaps/dairy.json" with { type: "json" };
 import gluten from "../../../data/swaps/gluten.json" with { type: "json" };
 import roles from "../../../data/swaps/roles.json" with { type: "json" };
+import words from "../../../data/swaps/words.json" with { type: "json" };
 import { foodById } from "../../foods/dictionary.js";
 import { once } from "../../memo.js";
 import { inNumberOf } from "../../recipes/lines/inflect.js";
@@ -51,7 +52,10 @@ export function swapsForTarget(target, profile) {
   const concern = concernWith(target.food, profile);
   const suitable = (concern ? listedSwaps(target.food, concern) : PREPARED).flatMap((swap) => {
     const name = swap.name && suitableName(swap.name, target, profile);
-    return swap.name && !name ? [] : { ...swap, name };
+    const brings = swap.brings?.filter(
+      (allergen) => !words.alreadyHas[allergen]?.includes(target.food.id),
+    );
+    return swap.name && !name ? [] : { ...swap, name, brings };
   });
   return (suitable.length > 0 ? suitable : [NONE_KNOWN]).map((swap) => describe(swap, profile));
 }

@@ -1,5 +1,4 @@
 import { conversionOf } from "../../diet/swaps/convertRecipe.js";
-import { conflictsIn, wordsOf } from "../../diet/swaps/mentions.js";
 import { reviewRecipe } from "../guidance/reviewRecipe.js";
 import { lineOfRow, rowOfLine, rowOfStep } from "./rows.js";
 
@@ -19,27 +18,14 @@ function checkLine({ ingredient, advice, questions }, converted) {
   };
 }
 
-/** The nouns of the ruled-out foods that a step names more often than before it was edited. */
-function typedFoods({ text, known }, profile) {
-  if (text === known?.text) return [];
-  const [before, after] = [known?.text ?? "", text].map((step) =>
-    conflictsIn(step, profile).map(({ written }) => wordsOf(written).at(-1)),
-  );
-  const countIn = (nouns, noun) => nouns.filter((other) => other === noun).length;
-  return after.filter((noun) => countIn(after, noun) > countIn(before, noun));
-}
-
-/** An author's "flour" means the listed one. No line speaks for a food that was just typed. */
-function checkStep(row, converted, recipe, profile) {
-  const typed = typedFoods({ ...row, text: converted.text }, profile);
-  const ingredients = recipe.ingredients.filter(
-    ({ name, warning }) => !typed.some((noun) => warning || wordsOf(name).includes(noun)),
-  );
-  const { text, ...found } =
-    ingredients.length < recipe.ingredients.length
-      ? conversionOf({ ...recipe, ingredients, steps: [converted.text] }, profile).steps[0]
-      : converted;
-  return { ...found, swap: text === row.text ? null : rowOfStep(text) };
+/** The gate's finding for a step, with the converted step if that or a line's swap calls for it. */
+function checkStep(row, misfits, { text, followsLine }) {
+  const isOffered = text !== row.text && (misfits.length > 0 || followsLine);
+  return {
+    names: misfits.map(({ name }) => name),
+    conflicts: misfits.flatMap(({ conflicts }) => conflicts),
+    swap: isOffered ? rowOfStep(text) : null,
+  };
 }
 
 /**
@@ -50,13 +36,10 @@ export function checkDraft(values, profile) {
   const ingredients = values.ingredients.map(lineOfRow);
   const recipe = { title: values.title, ingredients, steps: values.steps.map(({ text }) => text) };
   const converted = conversionOf(recipe, profile);
+  const review = reviewRecipe(recipe, profile);
   const checks = {
-    ingredients: reviewRecipe(recipe, profile).lines.map((line, at) =>
-      checkLine(line, converted.ingredients[at]),
-    ),
-    steps: values.steps.map((row, at) =>
-      checkStep(row, converted.steps[at], { ...recipe, ...converted }, profile),
-    ),
+    ingredients: review.lines.map((line, at) => checkLine(line, converted.ingredients[at])),
+    steps: values.steps.map((row, at) => checkStep(row, review.steps[at], converted.steps[at])),
   };
   const rows = [...checks.ingredients, ...checks.steps];
   return {

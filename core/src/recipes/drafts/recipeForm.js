@@ -17,13 +17,14 @@ export function recipeFormValues(recipe = {}) {
   const { prepMinutes, cookMinutes, restMinutes, totalMinutes } = recipe;
   const active = (prepMinutes ?? 0) + (cookMinutes ?? 0);
   const total = restMinutes ? active + restMinutes : totalMinutes;
+  const isOnlySum = prepMinutes != null && cookMinutes != null && !(total > active);
   return {
     title: recipe.title ?? "",
     servings: typed(recipe.baseServings),
     prepTime: typed(prepMinutes),
     cookTime: typed(cookMinutes),
     // A total that is only the sum is left blank, so that it follows an edit of its parts.
-    totalTime: total > active ? typed(total) : "",
+    totalTime: isOnlySum ? "" : typed(total),
     difficulty: recipe.difficulty ?? null,
     meal: recipe.meals?.[0] ?? null,
     ingredients: orOneBlank((recipe.ingredients ?? []).map(rowOfLine)),

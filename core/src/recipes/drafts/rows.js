@@ -22,7 +22,7 @@ const rowOf = ({ text, substitutedFrom, swapNote, answers }) => ({
 export const rowOfLine = (line) =>
   rowOf({ ...line, text: (!line.substitutedFrom && line.text) || ingredientText(line) });
 
-export const rowOfStep = (text) => ({ text, known: { text } });
+export const rowOfStep = (text) => ({ text });
 
 /** The line that a row now says. An answer or a swap's note holds only while the food is the same. */
 export function lineOfRow({ text, known }) {

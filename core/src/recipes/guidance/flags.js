@@ -1,8 +1,12 @@
 import { adviseLine } from "../../diet/advise.js";
 import { STRICTNESS_LEVELS, strictnessRank } from "../../diet/strictness.js";
+import { misfitsAmong } from "../../diet/swaps/steps/misfitsAmong.js";
 import { memoize, memoizeByIdentity } from "../../memo.js";
+import { stepFoodsOf } from "./stepFoodsOf.js";
 
 const NO_LEVEL = -1;
+// A recipe with no lines is no better than one with an unrecognised line.
+const NOT_CHECKED = { level: "moderate", rank: strictnessRank("moderate"), isDairyFree: false };
 
 /** The needs of the profile for which a line, given its advice, keeps its recipe from showing. */
 export function lineBlocks(line, { gluten, dairy }, profile) {
@@ -16,40 +20,49 @@ export function lineBlocks(line, { gluten, dairy }, profile) {
   return blocks;
 }
 
+/** The flags of a line or of the steps, from what `blocksFor` gives for a profile. */
+function flagsOf(blocksFor) {
+  let isDairyFree;
+  const level = STRICTNESS_LEVELS.find((strictness) => {
+    const blocks = blocksFor({ strictness, dairyFree: true });
+    isDairyFree = !blocks.includes("dairy");
+    return !blocks.includes("gluten");
+  });
+  return { level: level ?? null, rank: level ? strictnessRank(level) : NO_LEVEL, isDairyFree };
+}
+
 const flagsByWording = memoize(
-  (line) => {
-    let isDairyFree;
-    const level = STRICTNESS_LEVELS.find((strictness) => {
-      const profile = { strictness, dairyFree: true };
-      const blocks = lineBlocks(line, adviseLine(line, profile), profile);
-      isDairyFree = !blocks.includes("dairy");
-      return !blocks.includes("gluten");
-    });
-    return { level: level ?? null, rank: level ? strictnessRank(level) : NO_LEVEL, isDairyFree };
-  },
+  (line) => flagsOf((profile) => lineBlocks(line, adviseLine(line, profile), profile)),
   ({ name, note, optional, answers }) =>
     `${name}\n${note}\n${optional}\n${answers?.glutenFree}\n${answers?.dairyFree}`,
 );
 
 const lineFlags = memoizeByIdentity(flagsByWording);
 
-function dietFlags({ ingredients }) {
-  // Nothing was checked, which is no better than an unrecognised line.
-  if (!ingredients.length) return { minStrictness: "moderate", isDairyFree: false };
-  const lines = ingredients.map(lineFlags);
-  const worst = lines.reduce((a, b) => (b.rank < a.rank ? b : a));
-  return { minStrictness: worst.level, isDairyFree: lines.every((line) => line.isDairyFree) };
-}
+const allDairyFree = (parts) => parts.every((part) => part.isDairyFree);
 
-// Many pages state a total and nothing else.
+const dietFlags = memoizeByIdentity((recipe) => {
+  const parts = recipe.ingredients.length ? recipe.ingredients.map(lineFlags) : [NOT_CHECKED];
+  // Once a line has dairy, the steps need reading only for gluten.
+  const foods = stepFoodsOf(recipe, { dairyFree: allDairyFree(parts) }).flat();
+  if (foods.length)
+    parts.push(
+      flagsOf((profile) => misfitsAmong(foods, profile).flatMap((food) => food.conflicts)),
+    );
+  const worst = parts.reduce((a, b) => (b.rank < a.rank ? b : a));
+  return { minStrictness: worst.level, isDairyFree: allDairyFree(parts) };
+});
+
+// Many pages state only a total, or only one of its parts, which says nothing of the whole.
 function totalMinutesOf({ prepMinutes, cookMinutes, restMinutes, totalMinutes }) {
-  const active = (prepMinutes ?? 0) + (cookMinutes ?? 0);
-  return active > 0 ? active + (restMinutes ?? 0) : totalMinutes || null;
+  const sum = (prepMinutes ?? 0) + (cookMinutes ?? 0) + (restMinutes ?? 0);
+  if (prepMinutes != null && cookMinutes != null && sum > 0) return sum;
+  return totalMinutes ? Math.max(totalMinutes, sum) : null;
 }
 
 /**
  * The recipe with `minStrictness` (null if it suits no level), `isDairyFree` and `totalMinutes`
- * (null if unknown) computed from its lines and times. Flags that it already has are ignored.
+ * (null if unknown) computed from its lines, steps and times. Flags that it already has are ignored.
  */
 export function withFlags(recipe) {
   return { ...recipe, ...dietFlags(recipe), totalMinutes: totalMinutesOf(recipe) };

@@ -1,4 +1,7 @@
 import { adviseIngredient, adviseLine } from "../../diet/advise.js";
+import { conversionOf } from "../../diet/swaps/convertRecipe.js";
+import { misfitsAmong } from "../../diet/swaps/steps/misfitsAmong.js";
+import { once } from "../../memo.js";
 import { labelDoubts, unanswered } from "../../pantry/advisePantryItem.js";
 import {
   keysOffered,
@@ -8,6 +11,7 @@ import {
   supplierOf,
 } from "../../pantry/matching.js";
 import { lineBlocks, recipeFits } from "./flags.js";
+import { stepFoodsOf } from "./stepFoodsOf.js";
 
 /** Of the items that would do, one with no doubt about its label, then the very food asked for. */
 function bestItem(items, need, profile) {
@@ -38,23 +42,29 @@ function questionsAbout(line, advice, profile) {
 /**
  * A recipe as one person sees it: whether it fits, how well the pantry matches, and for each line
  * its advice, its pantry status, what it `blocks` and the `questions` that would settle it.
+ * A line with no reliable swap may have a catalog recipe as `seeRecipeId`. Each of `steps` is a
+ * list of the ruled-out foods that no line accounts for.
  */
 export function reviewRecipe(recipe, profile, pantry = []) {
   const itemsFor = supplierOf(pantry, profile);
   const needs = requiredNeeds(recipe);
   const missingCount = needs.filter((need) => !itemsFor(need).length).length;
+  const conversion = once(() => conversionOf(recipe, profile));
   return {
     fits: recipeFits(recipe, profile),
-    lines: recipe.ingredients.map((ingredient) => {
+    lines: recipe.ingredients.map((ingredient, at) => {
       const advice = adviseLine(ingredient, profile);
       return {
         ingredient,
         advice,
         ...stockOf(ingredient, itemsFor, profile),
         blocks: lineBlocks(ingredient, advice, profile),
+        seeRecipeId:
+          (advice.conflicts.length > 0 && conversion().ingredients[at].seeRecipeId) || null,
         questions: questionsAbout(ingredient, advice, profile),
       };
     }),
+    steps: stepFoodsOf(recipe, profile).map((foods) => misfitsAmong(foods, profile)),
     matchPercent: matchPercentOf(needs.length, missingCount),
     missingCount,
   };

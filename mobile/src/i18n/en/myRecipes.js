@@ -79,7 +79,7 @@ export default {
     prepTime: "Prep (min)",
     cookTime: "Cook (min)",
     totalTime: "Total (min)",
-    timesHint: "Leave the total blank if it is prep plus cook.",
+    timesHint: "Leave the total blank if it is prep plus cook. Enter 0 if nothing is cooked.",
     difficulty: "Difficulty",
     meal: "Meal",
     ingredients: {
@@ -96,7 +96,6 @@ export default {
     swap: "Swap",
     swapNamed: "Swap {{name}}",
     swapAll: "Swap all",
-    see: "See {{title}}",
   },
   errors: {
     url_invalid: "Enter a link that starts with http:// or https://.",

@@ -1,5 +1,4 @@
-import { answeredRow, recipeFits } from "@companion/core";
-import { useNavigation } from "@react-navigation/native";
+import { answeredRow } from "@companion/core";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge.js";
 import { Chip } from "../../components/Chip.js";
@@ -7,8 +6,8 @@ import { ChipRow } from "../../components/ChipRow.js";
 import { DietQuestions } from "../../components/diet/DietQuestions.js";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";
+import { CatalogLink } from "../../components/recipes/CatalogLink.js";
 import { useProfile } from "../../state/profile.js";
-import { useRecipe } from "../../state/recipes.js";
 import { Misfit } from "./Misfit.js";
 
 const NO_ANSWERS = { glutenFree: undefined, dairyFree: undefined };
@@ -62,22 +61,5 @@ export function LineFindings({ check, ...row }) {
       )}
       <DietQuestions name={line.name} questions={questions} onAnswer={answer} />
     </>
-  );
-}
-
-function CatalogLink({ recipeId }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const profile = useProfile();
-  const recipe = useRecipe(recipeId);
-  if (!recipe || !recipeFits(recipe, profile)) return null;
-  return (
-    <ChipRow wrap>
-      <Chip
-        icon="book-open"
-        label={t("myRecipes.editor.see", { title: recipe.title })}
-        onPress={() => navigation.navigate("Recipe", { recipeId: recipe.id })}
-      />
-    </ChipRow>
   );
 }

@@ -10,13 +10,21 @@ import { space } from "../../theme/index.js";
 const MOST_NAMES = 3;
 
 /** Says why an open recipe doesn't fit. It is pinned, so that it shows however far one has read. */
-export function FitBanner({ recipe, lines }) {
+export function FitBanner({ recipe, review }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { strictness } = useProfile();
-  const blocking = lines.filter((line) => line.blocks.length > 0);
-  const concerns = [...new Set(blocking.flatMap((line) => line.blocks))];
-  const names = blocking.slice(0, MOST_NAMES).map((line) => line.ingredient.name);
+  const blocking = [
+    ...review.lines.map(({ ingredient, blocks }) => ({ name: ingredient.name, blocks })),
+    ...review.steps.flatMap((foods, at) =>
+      foods.map(({ name, conflicts }) => ({
+        name: t("recipe.inStep", { name, number: at + 1 }),
+        blocks: conflicts,
+      })),
+    ),
+  ].filter(({ blocks }) => blocks.length > 0);
+  const concerns = [...new Set(blocking.flatMap(({ blocks }) => blocks))];
+  const names = blocking.slice(0, MOST_NAMES).map(({ name }) => name);
   const dairyFreeVersion = concerns.includes("dairy") && dairyFreeVersionOf(recipe);
   return (
     <View style={styles.frame}>

@@ -7,20 +7,35 @@ import { Section } from "../../components/Section.js";
 import { useProfile } from "../../state/profile.js";
 
 /** What to watch for at the user's level: in the shop, then in the kitchen. */
-export const GlutenNotes = memo(function GlutenNotes({ recipe, lines }) {
+export const GlutenNotes = memo(function GlutenNotes({ recipe, review }) {
   const { t } = useTranslation();
   const profile = useProfile();
   const noted = new Map(
-    lines
+    review.lines
       .filter(({ advice }) => advice.gluten !== "fine")
       .map(({ ingredient, advice }) => [ingredient.name, advice]),
+  );
+  const inSteps = review.steps.flatMap((foods, at) =>
+    foods
+      .filter(({ conflicts }) => conflicts.includes("gluten"))
+      .map(({ name }) => t("recipe.inStep", { name, number: at + 1 })),
   );
   const tips = kitchenTips(recipe, profile);
   return (
     <Section
       title={t("recipe.notes.title", { level: t(`diet.levels.${profile.strictness}.name`) })}
     >
-      {noted.size === 0 && <Notice {...ADVICE_LOOKS.fine} text={t("recipe.notes.none")} />}
+      {noted.size + inSteps.length === 0 && (
+        <Notice {...ADVICE_LOOKS.fine} text={t("recipe.notes.none")} />
+      )}
+      {inSteps.map((name) => (
+        <Notice
+          key={name}
+          {...ADVICE_LOOKS.avoid}
+          title={t("recipe.notes.avoid", { name })}
+          text={t("recipe.notes.unlisted")}
+        />
+      ))}
       {[...noted].map(([name, { gluten, shownName, reason }]) => (
         <Notice
           key={name}

@@ -8,6 +8,7 @@ import { ADVICE_LOOKS, DAIRY_LOOKS } from "../../components/diet/looks.js";
 import { WhySheet } from "../../components/diet/WhySheet.js";
 import { Icon } from "../../components/Icon.js";
 import { Stack } from "../../components/Layout.js";
+import { CatalogLink } from "../../components/recipes/CatalogLink.js";
 import { Tappable } from "../../components/Tappable.js";
 import { Text } from "../../components/Text.js";
 import { space } from "../../theme/index.js";
@@ -69,8 +70,13 @@ export function IngredientLine({ line, baseServings, servings, onAnswer }) {
           )}
         </Stack>
       </Tappable>
+      {Boolean(line.seeRecipeId) && (
+        <View style={styles.extra}>
+          <CatalogLink recipeId={line.seeRecipeId} />
+        </View>
+      )}
       {questions.length > 0 && (
-        <Stack gap="sm" style={styles.questions}>
+        <Stack gap="sm" style={styles.extra}>
           <DietQuestions name={ingredient.name} questions={questions} onAnswer={onAnswer} />
         </Stack>
       )}
@@ -90,5 +96,5 @@ export function IngredientLine({ line, baseServings, servings, onAnswer }) {
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: space.md },
   line: { flexDirection: "row", gap: space.gap, paddingVertical: 10 },
-  questions: { paddingBottom: space.gap },
+  extra: { paddingBottom: space.gap },
 });

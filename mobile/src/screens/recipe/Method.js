@@ -1,13 +1,16 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Badge } from "../../components/Badge.js";
 import { Card } from "../../components/Card.js";
-import { Row } from "../../components/Layout.js";
+import { ADVICE_LOOKS } from "../../components/diet/looks.js";
+import { Row, Stack } from "../../components/Layout.js";
 import { Section } from "../../components/Section.js";
 import { Text } from "../../components/Text.js";
+import { useProfile } from "../../state/profile.js";
 import { radius, space, themedStyles } from "../../theme/index.js";
 
-export const Method = memo(function Method({ steps }) {
+export const Method = memo(function Method({ steps, findings }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -21,15 +24,25 @@ export const Method = memo(function Method({ steps }) {
                 {position + 1}
               </Text>
             </View>
-            <Text variant="reading" fill>
-              {step}
-            </Text>
+            <Stack gap="xs" fill>
+              <Text variant="reading">{step}</Text>
+              {findings[position].map((food) => (
+                <ConflictBadge key={food.name} {...food} />
+              ))}
+            </Stack>
           </Row>
         ))}
       </Card>
     </Section>
   );
 });
+
+function ConflictBadge({ name, conflicts }) {
+  const { t } = useTranslation();
+  const level = t(`diet.levels.${useProfile().strictness}.name`);
+  const why = conflicts.map((concern) => t(`diet.conflict.${concern}`, { level })).join(" · ");
+  return <Badge {...ADVICE_LOOKS.avoid} label={t("recipe.stepConflict", { why, name })} />;
+}
 
 const useStyles = themedStyles((palette) => ({
   number: {

@@ -41,7 +41,7 @@ function OpenRecipe({ recipe }) {
       title={t("recipe.title")}
       showsDiet
       actions={<FavouriteButton recipe={recipe} />}
-      banner={!review.fits && <FitBanner recipe={recipe} lines={review.lines} />}
+      banner={!review.fits && <FitBanner recipe={recipe} review={review} />}
       footer={<AddMissingButton recipe={recipe} servings={servings} />}
     >
       <RecipeIntro recipe={recipe} />
@@ -51,8 +51,8 @@ function OpenRecipe({ recipe }) {
         servings={servings}
         onChangeServings={setServings}
       />
-      <GlutenNotes recipe={recipe} lines={review.lines} />
-      <Method steps={recipe.steps} />
+      <GlutenNotes recipe={recipe} review={review} />
+      <Method steps={recipe.steps} findings={review.steps} />
       {recipe.source !== "catalog" && <OwnerActions recipe={recipe} />}
       <Disclaimer />
     </Page>

@@ -1,81 +1,64 @@
-import cues from "../../../../data/swaps/steps.json" with { type: "json" };
 import { tokenize } from "../../../foods/tokenize.js";
 import { inNumberOf } from "../../../recipes/lines/inflect.js";
 import { adviseIngredient } from "../../advise.js";
 import { whyRuledOut } from "../convertLine.js";
-import { concernWith, joinNeighbors, openMentions } from "../mentions.js";
+import { concernWith, joinNeighbors } from "../mentions.js";
 import { swapForRoles } from "../rolesOf.js";
 import { swapsForTarget } from "../swapsFor.js";
 import { applyEdits } from "../wording.js";
 import { followChange } from "./followChange.js";
-import { couldBeAny, isAction, isBroughtIn, isDefinite, isFigurative } from "./senses.js";
-import { isVerb, verbEdits } from "./verbs.js";
+import { readStep } from "./readStep.js";
+import { verbEdit } from "./verbEdit.js";
 
-/** The ruled-out foods that a step names. "Buttered rice" is one. */
-function foodsIn({ step, tokens, profile }) {
-  const all = openMentions(tokens, step, profile);
-  const prepares = (mention, next) =>
-    mention?.kind === "carrier" &&
-    cues.preparations.includes(mention.food.name) &&
-    concernWith(mention.food, profile) &&
-    next?.kind === "food" &&
-    next.start === mention.end + 1 &&
-    !isDefinite(mention, tokens);
-  const ruledOut = all.filter((mention, at) => {
-    if (prepares(mention, all[at + 1]) || prepares(all[at - 1], mention)) return true;
-    if (mention.kind !== "food" || !concernWith(mention.food, profile)) return false;
-    const isOneWord = mention.to - mention.from === 1;
-    return !isOneWord || !(isVerb(tokens, mention.from, step) || isAction(mention, tokens, step));
-  });
-  return joinNeighbors(ruledOut, step).filter((mention) => !isFigurative(mention, tokens, step));
+/** "An ale" becomes "a gluten-free ale". */
+function withArticle(edit, step) {
+  const [article] = /\ban? $/i.exec(step.slice(Math.max(0, edit.start - 4), edit.start)) ?? [];
+  if (!article) return edit;
+  const noun = tokenize(edit.words).at(-1);
+  const one = noun.isPlural ? edit.words.slice(0, noun.start) + noun.word : edit.words;
+  const words = `${/^[aeiou]/.test(one) ? "an" : "a"} ${one}`;
+  return { ...edit, start: edit.start - article.length, words };
 }
 
 /** A food that no line lists gets its general swap, or else a warning beside it. */
-function editUnlisted(mention, { step, profile }) {
-  const { name, prepare } = swapForRoles(swapsForTarget(mention, profile), []);
+function editUnlisted(mention, { step, tokens, profile }) {
+  // Less the "regular" of "regular pasta".
+  const written = step.slice(tokens[mention.from].start, mention.end);
+  const { name, prepare } = swapForRoles(swapsForTarget({ ...mention, written }, profile), []);
   if (name) {
-    const words = inNumberOf(mention.written, name).replace("certified ", "");
-    return { ...mention, words: prepare ? `${words} (${prepare})` : words };
+    const words = inNumberOf(written, name).replace("certified ", "");
+    return withArticle({ ...mention, words: prepare ? `${words} (${prepare})` : words }, step);
   }
-  const advice = adviseIngredient(mention.written, profile);
+  const advice = adviseIngredient(written, profile);
   const warning = ` (${whyRuledOut(advice)})`;
   const isNeeded = advice.conflicts.length > 0 && !step.startsWith(warning, mention.end);
   return isNeeded ? { ...mention, words: mention.written + warning } : [];
 }
 
-/** The edit for a food that the recipe lists or makes: none if its name can stay, null for another food. */
-function editListed(mention, listing, place) {
-  const { step, tokens } = place;
-  const { changed, suitable, isWarned, isMadeHere } = listing.about(mention);
-  if (isWarned) return [];
-  if (changed.length > 0) return followChange(mention, changed, place);
-  if (suitable.length > 0) {
-    const freeFrom = suitable.find(({ food }) => food.plain);
-    if (freeFrom ? !couldBeAny(mention, tokens) : isDefinite(mention, tokens)) return [];
-    const { written } = freeFrom ?? suitable[0];
-    return { ...mention, words: inNumberOf(mention.written, written.toLowerCase()) };
-  }
-  return isMadeHere && !isBroughtIn(mention, tokens, step) ? [] : null;
+function editOther(mention, place) {
+  const { isVerb, changed, standIn, written } = mention;
+  if (changed) return followChange(mention, changed, place);
+  if (standIn) return { ...mention, words: inNumberOf(written, standIn) };
+  return isVerb && mention.isOutside ? verbEdit(mention, place) : [];
 }
 
 /**
- * A step's `text` naming the swapped foods. `names` are the ruled-out foods that no line accounts
- * for, with their `conflicts`; in the text each is swapped or has a warning beside it.
+ * A step's `text` naming the swapped foods. A ruled-out food that no line lists is swapped too, or
+ * has a warning beside it. `followsLine` says that it names a line which this conversion swapped.
  */
 export function convertStep(step, listing, profile) {
-  const tokens = tokenize(step);
+  const { tokens, foods } = readStep(step, listing, profile);
   const place = { step, tokens, profile };
-  const edits = verbEdits(step, tokens, listing, profile);
-  const names = new Set();
-  for (const mention of foodsIn(place)) {
-    const listed = editListed(mention, listing(), place);
-    if (!listed) names.add(mention.written);
-    edits.push(listed ?? editUnlisted(mention, place));
-  }
-  const conflicts = [...names].flatMap((name) => adviseIngredient(name, profile).conflicts);
+  const ruledOut = foods.filter(({ evidence }) => concernWith(evidence, profile));
+  const unlisted = ruledOut.filter(
+    ({ isOutside, isVerb, standIn }) => isOutside && !isVerb && !standIn,
+  );
+  const edits = [
+    ...joinNeighbors(unlisted, step).flatMap((mention) => editUnlisted(mention, place)),
+    ...ruledOut.flatMap((mention) => editOther(mention, place)),
+  ];
   return {
-    text: applyEdits(step, edits.flat()),
-    names: [...names],
-    conflicts: [...new Set(conflicts)],
+    text: applyEdits(step, edits),
+    followsLine: ruledOut.some(({ changed }) => changed),
   };
 }

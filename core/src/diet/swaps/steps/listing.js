@@ -1,78 +1,87 @@
-import cues from "../../../../data/swaps/steps.json" with { type: "json" };
 import { lineageOf } from "../../../foods/dictionary.js";
 import { foodsMentioned } from "../../../foods/foodsMentioned.js";
 import { readFoodName } from "../../../foods/readFoodName.js";
-import { memoize } from "../../../memo.js";
-import { concernWith, conflictsIn, restates, wordsOf } from "../mentions.js";
+import { memoize, once } from "../../../memo.js";
+import { adviseLine } from "../../advise.js";
+import { isSmall } from "../context.js";
+import { concernWith, restates, STRICTEST, wordsOf } from "../mentions.js";
 
 /** The items that a mention means: the same food, or else kinds of it, or else longer names for it. */
-function meantBy({ food, written }, items) {
-  const words = wordsOf(written);
+export function meantBy({ food: named, words }, items) {
+  const food = named.plain ?? named;
   const tests = [
     (item) => item.food.id === food.id,
     (item) => item.kinds.includes(food.id),
-    (item) => item.words.at(-1) === words.at(-1) && words.every((w) => item.words.includes(w)),
+    (item) => item.noun === words.at(-1) && words.every((word) => item.words.includes(word)),
     (item) => item.food.group === food.group && restates(food, item.food),
   ];
-  return tests.map((test) => items.filter(test)).find((found) => found.length > 0) ?? [];
+  const test = tests.find((each) => items.some(each));
+  return test ? items.filter(test) : [];
 }
 
-const withWords = (item) => ({
-  ...item,
-  words: wordsOf(item.written),
-  kinds: lineageOf(item.food).map(({ id }) => id),
-});
+function itemOf(named) {
+  const { food, written } = named;
+  const words = wordsOf(written);
+  // "The milk" may be the almond milk, but "the butter" is never the peanut butter.
+  const isOtherButter = words.at(-1) === "butter" && (food.plain ?? food).dairy !== "contains";
+  return {
+    ...named,
+    words,
+    noun: isOtherButter ? null : words.at(-1),
+    kinds: [...lineageOf(food).map(({ id }) => id), `group:${food.group}`],
+  };
+}
 
-const foodsOf = memoize((name) =>
-  foodsMentioned(name).map(({ food, start, end }) =>
-    withWords({ food, written: name.slice(start, end) }),
-  ),
+const itemsIn = (text) =>
+  foodsMentioned(text).map((found) =>
+    itemOf({ ...found, written: text.slice(found.start, found.end) }),
+  );
+
+/** A name is read as a whole too: "light cream cheese" is not light cream and cheese. */
+function itemsNamedBy(name, text) {
+  const items = itemsIn(text);
+  const isNew = ({ id }) => !items.some(({ food }) => food.id === id);
+  const others = readFoodName(name).foods.filter(isNew);
+  return [...items, ...others.map((food) => itemOf({ food, written: food.name }))];
+}
+
+const itemsOfLine = memoize(
+  ({ name, note }) => {
+    const line = note ? `${name}, ${note}` : name;
+    const conflicts = once(() => adviseLine({ name, note }, STRICTEST).conflicts);
+    return itemsNamedBy(name, line).flatMap((item) => {
+      const concern = concernWith(item.food, STRICTEST);
+      if (!concern) return { ...item, line };
+      // A line can name a food without listing it: "oil, in place of butter".
+      if (!conflicts().includes(concern)) return [];
+      return { ...item, line, concern, kinds: [...item.kinds, `kept:${item.food.group}`] };
+    });
+  },
+  ({ name, note }) => `${name}\n${note}`,
 );
 
-/**
- * What a converted recipe lists and makes, for telling what a step means by a food's name.
- * Only `changed` depends on this conversion, so a second one finds nothing more to rewrite.
- */
-export function listingOf({ title, lines, changes }, profile) {
-  const changed = changes.map(withWords);
-  const warned = lines
-    .filter(({ warning }) => warning)
-    .flatMap(({ name, note }) => conflictsIn(`${name}, ${note ?? ""}`, profile))
-    .map(withWords);
-  const suitable = lines
-    .flatMap(({ name }) => foodsOf(name))
-    .filter(({ food }) => !concernWith(food, profile))
-    // "The milk" may be the almond milk, but "the butter" is never the peanut butter.
-    .filter(({ food, words }) => food.plain || words.at(-1) !== "butter");
-  const foods = lines.map(({ name }) => readFoodName(name).food);
-  const dishes = foodsOf(title ?? "");
-  // An unrecognised line could be the makings of anything.
-  const canMake = (concern) =>
-    foods.some((food) => !food || cues.makings[concern].includes(food.group));
-
-  function isMadeHere(mention) {
-    const { id, group } = mention.food;
-    const concern = concernWith(mention.food, profile);
-    if (cues.boughtGroups.includes(group)) return false;
-    // A "Tomato pasta" that lists no flour doesn't make its own pasta.
-    const isMakeable = ({ food }) => !cues.needsMakings.includes(food.group) || canMake(concern);
-    return (
-      meantBy(mention, dishes).some(isMakeable) ||
-      warned.some(({ food }) => concernWith(food, profile) === concern) ||
-      ((cues.madeGroups.includes(group) || cues.madeFoods.includes(id)) && canMake(concern))
-    );
-  }
-
-  return {
-    keepsWheatFlour: warned.some(({ food }) => food.group === "wheat-flours"),
-    about: memoize(
-      (mention) => ({
-        changed: meantBy(mention, changed),
-        suitable: meantBy(mention, suitable),
-        isWarned: meantBy(mention, warned).length > 0,
-        isMadeHere: isMadeHere(mention),
-      }),
-      ({ written }) => written,
+const kindsIn = (lines) =>
+  new Set(
+    lines.flatMap((items) =>
+      items.length > 0 ? items.flatMap(({ kinds }) => kinds) : "unrecognised",
     ),
+  );
+
+/**
+ * What a recipe lists and is called, for telling what a step means by a food's name. A `listed`
+ * item with gluten or dairy has that as its `concern`. Only `changed` depends on a conversion's
+ * `changes`, so a second one finds nothing more to rewrite.
+ */
+export function listingOf({ title, ingredients, steps }, changes = []) {
+  const lines = ingredients.map((line) => itemsOfLine(line));
+  const inBulk = () => lines.filter((_, at) => !isSmall(ingredients[at]));
+  return {
+    title: title ?? "",
+    changed: changes.map(itemOf),
+    listed: lines.flat(),
+    kinds: once(() => kindsIn(lines)),
+    bulkKinds: once(() => kindsIn(inBulk())),
+    dishes: once(() => itemsIn(title ?? "")),
+    method: once(() => steps.join("\n").toLowerCase()),
   };
 }

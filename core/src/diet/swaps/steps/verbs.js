@@ -1,14 +1,12 @@
 import cues from "../../../../data/swaps/steps.json" with { type: "json" };
 
-const FLOUR = "gluten-free flour";
-const BUTTER = "dairy-free butter";
 const REACH = 12;
 
 const isEquipment = (token) => cues.equipment.includes(token?.word);
-const isManner = (token) => cues.manners.includes(token?.word);
+export const isManner = (token) => cues.manners.includes(token?.word);
 
 /** The last token of the tin, board or surface that is named soon after `at`. */
-function equipmentAfter(tokens, at) {
+export function equipmentAfter(tokens, at) {
   for (let next = at + 1; next < Math.min(tokens.length, at + REACH); next += 1) {
     const [token, after] = [tokens[next], tokens[next + 1]];
     if (cues.links.includes(token.word) && token.word !== "or" && after?.word !== "side")
@@ -53,51 +51,14 @@ export function opensClause(tokens, at) {
   return at === 0 || tokens[at].pause || cues.beforeVerbs.includes(tokens[at - 1].word);
 }
 
-const hasObject = (tokens, at) =>
+export const hasObject = (tokens, at) =>
   tokens[at + 1] && !tokens[at + 1].pause && !cues.links.includes(tokens[at + 1].word);
 
-function flourEdit(step, tokens, at) {
-  const { start, end } = tokens[at];
-  if (!hasObject(tokens, at)) return { start, end, words: `dust with ${FLOUR}` };
-  const thing = equipmentAfter(tokens, at);
-  if (!thing) return { start, end, words: `dust ${FLOUR} over` };
-  return { start, end: thing.end, words: `dust${step.slice(end, thing.end)} with ${FLOUR}` };
-}
-
-function flouredEdit(step, tokens, at) {
-  const { start, end } = tokens[at];
-  const thing = hasObject(tokens, at) && equipmentAfter(tokens, at);
-  if (!thing)
-    return { start, end, words: hasObject(tokens, at) ? "dusted" : `dusted with ${FLOUR}` };
-  // "A greased and lightly floured tin" becomes "a tin greased and lightly dusted with ...".
-  let first = isManner(tokens[at - 1]) ? at - 1 : at;
-  if (tokens[first - 1]?.word === "and" && /^(?:greas|butter)ed$/.test(tokens[first - 2]?.word))
-    first -= 2;
-  const manner = tokens.slice(first, at).map(({ word }) => word.replace("buttered", "greased"));
-  const words = [step.slice(end, thing.end).trim(), ...manner, `dusted with ${FLOUR}`].join(" ");
-  return { start: tokens[first].start, end: thing.end, words };
-}
-
-function butterEdit(tokens, at) {
-  const { start, end } = tokens[at];
-  const isFood = hasObject(tokens, at) && !equipmentAfter(tokens, at);
-  return { start, end, words: isFood ? `spread ${BUTTER} on` : "grease" };
-}
-
-/** Edits for flour and butter that a step brings in by a verb: "butter a dish", "a floured board". */
-export function verbEdits(step, tokens, listing, profile) {
-  return tokens.flatMap((token, at) => {
-    const { word } = token;
-    // Steps for a dough that keeps its wheat must not look converted.
-    if (word.startsWith("flour") && !listing().keepsWheatFlour) {
-      if (word === "floured") return flouredEdit(step, tokens, at);
-      if (isVerb(tokens, at, step)) return flourEdit(step, tokens, at);
-    }
-    if (word.startsWith("butter") && profile?.dairyFree) {
-      const isGreased = word === "buttered" && hasObject(tokens, at) && equipmentAfter(tokens, at);
-      if (isGreased) return { ...token, words: "greased" };
-      if (isVerb(tokens, at, step)) return butterEdit(tokens, at);
-    }
-    return [];
-  });
+/** The id of the food that the word at `at` puts in as a verb: "butter a dish", "a floured board". */
+export function foodOfVerb(tokens, at, step) {
+  const { word } = tokens[at];
+  if (word === "floured") return "flour";
+  if (word === "buttered") return hasObject(tokens, at) && equipmentAfter(tokens, at) && "butter";
+  if (word === "flour" || word === "butter") return isVerb(tokens, at, step) && word;
+  return word === "bread" && isVerb(tokens, at, step) && "breadcrumb";
 }
