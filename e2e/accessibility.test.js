@@ -28,3 +28,17 @@ for (const file of readdirSync(new URL("tours", import.meta.url))) {
     });
   }
 }
+
+test("a focused field stays in sight when a keyboard takes half the screen", async (t) => {
+  const app = await openApp(t);
+  await app.tap("Eat out", "tab");
+  await app.tap(/^Safe spots/);
+  await app.tap("Add a place");
+  await app.tap("Note", "textbox");
+  await app.page.setViewportSize({ width: 390, height: 420 });
+  const note = await app.control("Note", "textbox").elementHandle();
+  await app.page.waitForFunction((field) => {
+    const { left, bottom } = field.getBoundingClientRect();
+    return document.elementFromPoint(left + 5, bottom - 5) === field;
+  }, note);
+});

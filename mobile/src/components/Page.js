@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { space, themedStyles } from "../theme/index.js";
+import { PageScroller } from "./PageScroller.js";
 import { TopBar } from "./TopBar.js";
 import { useBottomSpace } from "./useBottomSpace.js";
 
@@ -17,13 +18,9 @@ export function Page({ title, showsDiet, actions, header, banner, footer, holdsL
       {holdsList ? (
         <View style={styles.body}>{children}</View>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && clearance]}
-        >
+        <PageScroller contentContainerStyle={[styles.content, !footer && clearance]}>
           {children}
-        </ScrollView>
+        </PageScroller>
       )}
       {footer && <View style={[styles.footer, clearance]}>{footer}</View>}
     </KeyboardAvoidingView>

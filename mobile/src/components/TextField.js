@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useContext, useRef, useState } from "react";
 import { Platform, TextInput, View } from "react-native";
 import { radius, space, textVariants, themedStyles, usePalette } from "../theme/index.js";
 import { Icon } from "./Icon.js";
 import { Stack } from "./Layout.js";
+import { FocusReport } from "./PageScroller.js";
 import { Text } from "./Text.js";
 
 /**
@@ -23,8 +24,10 @@ export function TextField({
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const frame = useRef(null);
+  const reportFocus = useContext(FocusReport);
   return (
-    <Stack gap="xs">
+    <Stack ref={frame} gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
         {icon && <Icon name={icon} tone="quiet" />}
@@ -36,10 +39,12 @@ export function TextField({
           {...input}
           onFocus={() => {
             setFocused(true);
+            reportFocus(frame.current);
             input.onFocus?.();
           }}
           onBlur={() => {
             setFocused(false);
+            reportFocus(null);
             input.onBlur?.();
           }}
           style={[
