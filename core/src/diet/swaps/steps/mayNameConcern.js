@@ -7,11 +7,11 @@ const OTHER_WORDS = ["floured", "soy", ...Object.keys(makings.preparations)];
 const BITS = { gluten: 1, dairy: 2 };
 const NO_MORE = "";
 
-/** The concerns, as bits, of the names that start with one word and then another. */
-const openings = once(() => {
+/** The concerns, as bits, of the names that are one word, or end with one word and then another. */
+const endings = once(() => {
   const byFirst = new Map();
   function add(name, bits) {
-    const [first, second = NO_MORE] = wordsOf(name);
+    const [first, second = NO_MORE] = wordsOf(name).slice(-2);
     const bySecond = byFirst.get(first) ?? new Map();
     byFirst.set(first, bySecond.set(second, bySecond.get(second) | bits));
   }
@@ -26,7 +26,7 @@ const openings = once(() => {
 // Recipes repeat a few thousand words, so each is tokenized once.
 const readChunk = memoize((chunk) => {
   const words = wordsOf(chunk);
-  const seconds = words.map((word) => openings().get(word));
+  const seconds = words.map((word) => endings().get(word));
   const bits = seconds.reduce(
     (all, each, at) => all | each?.get(NO_MORE) | each?.get(words[at + 1]),
     0,
