@@ -21,7 +21,7 @@ export function setWhere(items, test) {
 export function intersect(a, b) {
   if (!a || !b) return a ?? b;
   const both = a.slice();
-  for (let word = 0; word < both.length; word++) both[word] &= b[word];
+  for (let word = both.length - 1; word >= 0; word--) both[word] &= b[word];
   return both;
 }
 
@@ -34,7 +34,7 @@ export function unite(a, b) {
 /** The size of `a`, or of the part of it that is also in `b`. */
 export function countOf(a, b = a) {
   let count = 0;
-  for (let word = 0; word < a.length; word++) {
+  for (let word = a.length - 1; word >= 0; word--) {
     let bits = a[word] & b[word];
     if (bits === 0) continue;
     // The usual population count: add up the bits in pairs, then fours, then bytes.

@@ -1,4 +1,3 @@
-import { matchPercentOf } from "../../pantry/matching.js";
 import { countOf, membersOf } from "./bitset.js";
 import { applyFilters } from "./filters.js";
 import { rank } from "./rank.js";
@@ -9,12 +8,13 @@ function countChoices(others, setsByChoice) {
   return counts;
 }
 
-function resultsAt(positions, { recipes, required }, missing) {
-  const results = new Array(positions.length);
-  for (let at = 0; at < results.length; at++) {
+function resultsAt(positions, { recipes, matchTable: { firstRow, percents } }, missing) {
+  const size = positions.length;
+  const results = new Array(size);
+  for (let at = 0; at < size; at++) {
     const position = positions[at];
     const missingCount = missing[position];
-    const matchPercent = matchPercentOf(required[position], missingCount);
+    const matchPercent = percents[firstRow[position] + missingCount];
     results[at] = { recipe: recipes[position], matchPercent, missingCount };
   }
   return results;

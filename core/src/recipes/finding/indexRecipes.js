@@ -4,6 +4,7 @@ import { requiredNeeds } from "../../pantry/matching.js";
 import { flagsFit, withFlags } from "../guidance/flags.js";
 import { addAll, countOf, emptySet, setWhere } from "./bitset.js";
 import { DIFFICULTIES, MEALS, TIME_LIMITS } from "./choices.js";
+import { matchTableFor } from "./matchTable.js";
 import { positionsBy } from "./positionsBy.js";
 import { indexText } from "./textIndex.js";
 
@@ -76,12 +77,14 @@ export function indexRecipes(sources) {
   const entries = sources.map(analyse).sort(byTimeThenTitle);
   const recipes = entries.map((entry) => entry.recipe);
   const needs = indexNeeds(entries);
+  const required = Uint16Array.from(entries, (entry) => entry.needs.length);
   const within = (limit) => setWhere(entries, (entry) => entry.minutes <= limit);
   return {
     recipes,
     needs,
     needsByKey: positionsBy(needs, (need) => need.keys),
-    required: Uint16Array.from(entries.map((entry) => entry.needs.length)),
+    required,
+    matchTable: matchTableFor(required),
     timeRank: timeRanksOf(entries),
     difficultyRank: recipes.map(difficultyRankOf),
     within,

@@ -31,7 +31,10 @@ export function matchPantry(index, pantry, profile) {
   const size = required.length;
   const [used, ...missingAtMost] = Array.from({ length: 4 }, () => emptySet(size));
   for (let word = 0; word < used.length; word++) {
-    let [some, none, one, two] = [0, 0, 0, 0];
+    let some = 0;
+    let none = 0;
+    let one = 0;
+    let two = 0;
     const first = word * 32;
     // `(a - b) >>> 31` is `a < b` as a bit. Branches here would be mispredicted half the time.
     for (let at = Math.min(size, first + 32) - 1; at >= first; at--) {
