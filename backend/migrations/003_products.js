@@ -17,6 +17,8 @@ const SQLITE_SEARCH = [
     words, content = '', contentless_delete = 1, detail = none, tokenize = ascii,
     prefix = '1 2 3 4 5 6 7 8 9 10'
   )`,
+  // A load ends with a full merge, so merging often during it is wasted work.
+  "insert into product_search (product_search, rank) values ('automerge', 16)",
   `create trigger products_unindex after update on products
     when old.words <> new.words or old.search_rank <> new.search_rank
     begin

@@ -15,6 +15,8 @@ export function createApp(context) {
   const { settings, logger } = context;
   const app = express();
   app.set("trust proxy", settings.trustProxy);
+  // API answers are too small for a hash of each to pay. The web build's files keep their tags.
+  app.disable("etag");
 
   app.use(logRequests(logger));
   app.use(securityHeaders());
@@ -22,10 +24,11 @@ export function createApp(context) {
   app.use(compression());
   app.use(express.json({ limit: "16kb" }));
 
+  // The busiest comes first: each router that a request passes costs a turn of the event loop.
+  app.use(productRoutes(context));
   app.use(healthRoutes(context));
   app.use(authRoutes(context));
   app.use(importRoutes(context));
-  app.use(productRoutes(context));
   app.use(mediaRoutes(context));
 
   app.use(serveWebApp(settings.webDir));

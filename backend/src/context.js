@@ -1,4 +1,4 @@
-import { openDatabase } from "./config/database.js";
+import { openDatabase, readThroughMemoryMap } from "./config/database.js";
 import { openPasswords } from "./services/accounts/passwords.js";
 import { openTokens } from "./services/accounts/tokens.js";
 import { openImporter } from "./services/import/importer.js";
@@ -7,6 +7,7 @@ import { openPhotos } from "./services/photos/photos.js";
 /** Opens everything that lives as long as the server does; `close` releases it. */
 export async function openContext(settings, logger) {
   const db = await openDatabase(settings);
+  await readThroughMemoryMap(db);
   const tokens = await openTokens(db, settings);
   const passwords = openPasswords();
   const photos = openPhotos();

@@ -41,6 +41,11 @@ function sqliteConfig(dataDir) {
   };
 }
 
+/** Speeds SQLite's searches. Not for the loader, whose memory would grow with the file. */
+export async function readThroughMemoryMap(db) {
+  if (!isPostgres(db)) await db.raw(`pragma mmap_size = ${2 ** 31}`);
+}
+
 async function migrate(db) {
   if (!isPostgres(db)) return db.migrate.latest();
   // Knex's own lock lives in a table, which instances starting together would race to create.

@@ -3,8 +3,7 @@ import {
   saveProducts,
   tuneProductSearch,
 } from "../../models/products/index.js";
-import { exportRecords } from "./exportRecords.js";
-import { productFrom } from "./productFrom.js";
+import { exportRows } from "./exportRows.js";
 
 const BATCH_SIZE = 2000;
 
@@ -50,11 +49,9 @@ export async function loadProducts(db, source, { countryTags = [], onProgress } 
     return countryTags.length === 0 || soldIn.length > 0;
   }
 
-  for await (const record of exportRecords(source)) {
-    const { product, skip: fault } = productFrom(record.fields ?? {});
-    const skip = record.skip ?? fault;
+  for await (const { line, product, skip } of exportRows(source)) {
     tally.rows += 1;
-    if (skip) noteSkip(tally, skip, record.line);
+    if (skip) noteSkip(tally, skip, line);
     else if (isWanted(product)) await writer.add(product);
     else tally.elsewhere += 1;
     // The row that can't be read may be the one that says the recipe has changed.
