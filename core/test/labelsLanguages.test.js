@@ -10,6 +10,10 @@ const UNKNOWN = "unknown";
 
 const CASES = {
   English: [
+    ["Romaine, toasted khobez, pepper jack", GLUTEN, MILK],
+    ["Eggs, spinach, Oaxaca", NONE, MAY],
+    ["Jack mackerel, Swiss chard, protective ice glaze", NONE, NONE],
+    ["Bovine hide collagen peptides, hyaluronic acid, MCT oil", NONE, NONE],
     ["ENRICHED FLOUR (NIACIN, IRON), WATER, WHEY", GLUTEN, MILK],
     ["Corn, sugar, malt flavouring", GLUTEN, NONE],
     ["Potatoes, oil. Made in a factory that handles wheat and milk.", MAY, MAY],
@@ -18,6 +22,10 @@ const CASES = {
     ["Dates, cashews. Free from: gluten, milk, contains: nuts", NONE, NONE],
   ],
   French: [
+    ["Thon, feuille de brick, Kiri", GLUTEN, MILK],
+    ["Endives, noix, bleu 5%", NONE, MAY],
+    ["Lait d'amande et de vache, sucre", NONE, MAY],
+    ["Choux de Bruxelles, fonds d'artichauts, pavot bleu, ananas dans son jus", NONE, NONE],
     ["Farine de BLÉ, beurre, sucre", GLUTEN, MILK],
     ["Farine, eau, sel", GLUTEN, NONE],
     ["Pâte (eau, sel, huile), pommes", GLUTEN, NONE],
@@ -27,6 +35,9 @@ const CASES = {
     ["Fromage à pâte molle, noix", NONE, MILK],
   ],
   German: [
+    ["Ruchmehl, Wasser, Hefe, Bergkas", GLUTEN, MILK],
+    ["Putenoberkeulenfleisch, Rüebli, Käferbohnen, Erlenrauch", NONE, NONE],
+    ["Hering, Salz. Kann Gräten enthalten.", NONE, NONE],
     ["Weizenvollkornmehl, Wasser, Magermilchpulver", GLUTEN, MILK],
     ["ROGGENFLOCKEN, Buchweizen", GLUTEN, NONE],
     ["Hartweizengriess, Wasser", GLUTEN, NONE],
@@ -38,6 +49,8 @@ const CASES = {
     ["Ziegenfrischkäse, Kräuter", NONE, MILK],
   ],
   Spanish: [
+    ["Jamón, picos camperos, rulo de cabra", GLUTEN, MILK],
+    ["Pluma de cerdo, mermelada casera, sal. Puede contener restos de hueso.", NONE, NONE],
     ["Harina de trigo, azúcar, leche entera", GLUTEN, MILK],
     ["Masa, tomate, aceite de oliva", GLUTEN, NONE],
     ["Espinacas, besamel", GLUTEN, MILK],
@@ -46,6 +59,8 @@ const CASES = {
     ["Trigo sarraceno, manteca de cacao, leche de coco. Sin gluten.", NONE, NONE],
   ],
   Italian: [
+    ["Eliche, pomodoro, bufala", GLUTEN, MAY],
+    ["Calamari, scampi, oli puri, fesa di tacchino", NONE, NONE],
     ["Semola di grano duro, acqua", GLUTEN, NONE],
     ["Farina 00, burro, zucchero", GLUTEN, MILK],
     ["Zucchero, nocciole. Può contenere tracce di frumento e latte.", MAY, MAY],

@@ -58,7 +58,7 @@ function isOnlyUsuallyDairy(term, noun) {
 const isWater = (foods) => foods.at(-1).food?.id === "water";
 
 // "Flour (rice)" gives a source, but "yogurt (hazelnut)" may give a flavor.
-const isPlainForm = (term) => term.sense.form === "milled";
+const isPlainForm = (term) => ["milled", "grain"].includes(term.sense.form);
 
 // Corn flour can, while corn syrup cannot, and "bread (potato, rosemary)" gives flavors.
 function replacesWheat(ingredients) {
