@@ -32,6 +32,19 @@ const HIDDEN_GLUTEN = {
     "rice. We cannot guarantee that this product is free from nuts or gluten",
     "rice. May not be suitable for coeliacs",
   ],
+  "refused claims": [
+    "rice. Gluten free ❌",
+    "rice. ✗ Gluten free",
+    "rice. Gluten-free - No",
+    "rice. Gluten free No",
+    "rice. Gluten free (no)",
+    "rice. Gluten Free: N",
+    "rice. Gluten free: false",
+    "rice. Gluten: maybe, Nuts: no",
+    "riso. Senza glutine: no",
+  ],
+  "a plant that is not its source": ["cocoa cereal", "rice fortified flour", "grain coffee"],
+  "an unknown start of a compound": ["Zorblaxknödel", "Zorblaxbrot"],
   statements: [
     "rice. Free from: nuts, soy, contains: wheat",
     "rice. No nuts, but wheat",
@@ -44,13 +57,24 @@ const HIDDEN_GLUTEN = {
   "unnamed parts": ["wrapper", "dusting", "crunchy bits", "bakery mix"],
   "lists beside a denial": ["rice. Sans gluten, blé sans OGM", "rice. No additives, wheat, egg"],
   brackets: ["sauce (water (wheat), salt", "sauce ((water, barley]))", "bread (potato, rosemary)"],
-  "foreign names": ["tarwebloem", "farinha", "mąka pszenna", "vetemjöl", "小麦粉", "пшеница"],
+  "foreign names": [
+    "tarwebloem",
+    "haver",
+    "grâu",
+    "farinha",
+    "mąka pszenna",
+    "vetemjöl",
+    "小麦粉",
+    "пшеница",
+  ],
 };
 
 const HIDDEN_MILK = {
   typos: ["mlik", "mi1k", "rnilk", "mi|k", "skimmed mild powder", "Magermllchpulver"],
   claims: ["lactose-free cheese", "dairy-free whey", "not vegan cheese", "rice. Dairy free: no"],
   "lost commas": ["coconut\nMilk", "dairy free chocolate sugar butter", "milk\nFree from nuts"],
+  "a plural": ["hazelnuts milk powder", "almonds milk"],
+  "refused claims": ["rice. Dairy free ✗", "rice. Milk free No"],
   "rare names": ["mizithra", "brocciu", "AMF", "WPC 80", "SMP", "bleu d'Auvergne", "fiore sardo"],
   "lost nouns": ["skimmed powder", "sweetened condensed", "white chips", "semisweet chips"],
   compounds: [
@@ -65,12 +89,19 @@ const HIDDEN_MILK = {
 const HARMLESS = {
   "broken words": ["buck-\nwheat", "Kakao - butter", "zuc - chero"],
   typos: ["lodized salt", "emulsifyer", "Guarkemmehl"],
-  "named sources": ["corn germ", "modified starch (maize)", "filling (dates, salt)"],
+  "named sources": [
+    "corn germ",
+    "modified starch (maize)",
+    "filling (dates, salt)",
+    "cereal (rice)",
+  ],
   claims: ["non-GMO gluten-free oats", "rice. Gluten: no", "rice. Contains no wheat or milk"],
   "denied lists": [
     "riz. Sans blé, orge ni seigle.",
     "arroz. Sin trigo, cebada ni centeno.",
     "rice. Free of wheat, barley, rye, milk.",
+    "rice. Free from artificial colours, gluten and dairy.",
+    "rice. Suitable for vegans and coeliacs.",
     "riso. Senza glutine e senza derivati del latte.",
   ],
   "other warnings": [
@@ -115,6 +146,30 @@ describe("no gluten is found, yet the advice is not fine,", () => {
     }
     assert.equal(checkAfterList("thickener: guar gum").evidence, "none");
   });
+});
+
+it("parts a list with no commas at its tabs, bullets and wide gaps", () => {
+  for (const gap of ["\t", " * ", " ● ", "  "]) {
+    const ingredientsText = ["rice", "flour", "salt"].join(gap);
+    assert.equal(checkProduct({ ingredientsText }).verdict, "likely_gluten", ingredientsText);
+  }
+  assert.equal(checkProduct({ ingredientsText: "Rice  flour" }).verdict, "none_found");
+});
+
+it("takes a part of a list for a cut-off one", () => {
+  for (const ingredientsText of [
+    ", salt, yeast, sugar.",
+    "and salt, yeast, sugar.",
+    "Filling: apples, sugar, cinnamon.",
+    "Main ingredients: chicken, rice, peas",
+    "Sugar, salt, and other ingredients",
+    "Sugar, salt, oil. See pack for full list",
+    "Sugar, salt, oil . . .",
+    "Sugar, salt, ???, oil",
+    "Sucre, sel, huile Voir plus",
+  ]) {
+    assert.equal(checkProduct({ ingredientsText }).unknownBecause, "cut_off", ingredientsText);
+  }
 });
 
 it("takes the name of a dish for no ingredient list", () => {

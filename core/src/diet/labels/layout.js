@@ -9,6 +9,9 @@ const SHORTENED_COMPOUND = /- (?=[A-Z]\w+-[ ,])/g;
 const SOFT_HYPHEN = "\u00ad";
 const NEW_NAME_ON_NEW_LINE = /(\b[a-z]{4,}\r?)\n(?=[A-Z][a-z])/g;
 const LONE_LINE_BREAK = /([^\r\n])(\r?\n)(?![\r\n])/g;
+// What parts the ingredients of a list that was copied from a table or from bullet points.
+const COLUMN_GAP = /\t| {2}| [*>~●○▪■◦‣✓✔] /g;
+const CROSS = /[✗✘✕✖❌❎☒☐]/;
 const OPENERS = "([{";
 const CLOSERS = ")]}";
 const SENTENCE_ENDS = ".!?\n";
@@ -17,25 +20,33 @@ const SENTENCE_ENDS = ".!?\n";
  * Splits a label at its punctuation into items, `{ tokens, sentence, head, list, next }`.
  * An item in brackets has the item before them as its `head`, and is in that item's `list`,
  * as are the items after its colon. `isClosed` says that its brackets, if any, were closed,
- * and `isAnswer` that it follows a colon or a question mark.
+ * `isAnswer` that it follows a colon or a question mark, and `isCrossed` that a cross stands by it.
  */
 export function splitItems(original) {
   const text = blankOutLayout(original);
   const state = { items: [], heads: [], last: null, heading: null, sentence: 0 };
   let end = 0;
   for (const token of tokenizeWholeWords(text)) {
-    if (!state.last || (token.pause && !isDecimalMark(text, end))) {
-      const marks = text.slice(end, token.start);
+    const marks = text.slice(end, token.start);
+    markCross(marks, state);
+    const isPause = token.pause && !isDecimalMark(text, end);
+    if (!state.last || isPause || hasLostComma(state.last.tokens.at(-1), token)) {
       readPunctuation(marks, state);
       startItem(state);
       state.last.isAnswer = marks.includes(":") || marks.includes("?");
+      markCross(marks, state);
       listUnderHeading(state);
     }
     state.last.tokens.push(token);
     end = token.end;
   }
+  markCross(text.slice(end), state);
   readPunctuation(text.slice(end), state);
   return state.items;
+}
+
+function markCross(marks, { last }) {
+  if (last && marks !== " " && CROSS.test(marks)) last.isCrossed = true;
 }
 
 // Blanks keep the offsets. Where commas part the ingredients, a line break only wraps the line.
@@ -45,11 +56,16 @@ function blankOutLayout(original) {
     .replace(STYLED_LETTER, (letter) => letter.normalize("NFKD").padEnd(2, SOFT_HYPHEN))
     .replace(SHORTENED_COMPOUND, ", ")
     .replace(MARKUP, (markup) => (markup === "&amp;" ? "&" : "").padEnd(markup.length));
+  const isInColumns = !text.includes(",") && text.match(COLUMN_GAP)?.length > 1;
+  if (isInColumns) return text.replace(COLUMN_GAP, (gap) => "•".padEnd(gap.length));
   if (!text.includes("\n") || text.split(",").length < text.split("\n").length) return text;
   return text
     .replace(NEW_NAME_ON_NEW_LINE, (match, word) => `${word.trim()},`.padEnd(match.length))
     .replace(LONE_LINE_BREAK, (match, before) => before.padEnd(match.length));
 }
+
+// "Hazelnut milk" is one food, but "hazelnuts milk" are two.
+const hasLostComma = (before, { word }) => word === "milk" && before.isPlural;
 
 function isDecimalMark(text, at) {
   const isDigit = (character) => character >= "0" && character <= "9";

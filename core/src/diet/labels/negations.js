@@ -23,11 +23,10 @@ export function markNegations(sentence) {
 const opensWithFreeFrom = ({ terms: [first] }) =>
   first?.role === "without" && first.words.length > 1;
 
-function denyInItem({ terms, next, isAnswer }) {
-  if (isRefusal(next)) {
-    if (terms.length === 1 && isAllergen(terms[0])) deny(terms[0]);
-    return;
-  }
+function denyInItem(item) {
+  const { terms, next, isAnswer } = item;
+  if (terms.length === 1 && isAllergen(terms[0]) && isPlainNo(next)) deny(terms[0]);
+  if (isRefused(item)) return;
   terms.forEach(({ role }, at) => {
     // In "Nuts: no Gluten: yes", the "no" answers the nuts.
     if (at === 0 && isAnswer && next?.isAnswer) return;
@@ -41,10 +40,15 @@ function denyInItem({ terms, next, isAnswer }) {
 const deny = (term) => (term.role = "denied");
 const warnOf = (term) => (term.clause = "traces");
 
-// The answer in "Gluten: no" and in "Gluten free? No"
-function isRefusal(item) {
-  const isNo = item?.isAnswer && ["without", "hedge"].includes(item.terms[0]?.role);
-  return isNo && (item.terms.length === 1 || item.next?.isAnswer);
+const isNo = (term) => term?.role === "without" || term?.role === "hedge";
+const saysNo = (item) => isNo(item?.terms[0]) && (item.terms.length === 1 || item.next?.isAnswer);
+
+// The answer in "Gluten: no", but not in "Gluten: maybe".
+const isPlainNo = (item) => saysNo(item) && item.isAnswer && item.terms[0].role === "without";
+
+// "Gluten free? No", "Gluten free (no)", "Gluten free No", "Gluten free ✗"
+function isRefused({ terms, next, isCrossed }) {
+  return isCrossed || saysNo(next) || (terms.at(-2)?.role === "free" && isNo(terms.at(-1)));
 }
 
 // "We cannot guarantee that this is wheat or gluten free"
@@ -82,6 +86,5 @@ function deniedAsList(sentence) {
     sentence[0].terms.at(-1)?.role === "without" ||
     (opensWithFreeFrom(sentence[0]) && sentence.length > 2);
   const allergens = names.filter((term) => !isJoin(term));
-  const isRefused = isRefusal(sentence.at(-1).next);
-  return isList && !isRefused && allergens.every(isAllergen) ? allergens : [];
+  return isList && !sentence.some(isRefused) && allergens.every(isAllergen) ? allergens : [];
 }

@@ -68,7 +68,14 @@ function readUnknown(word, pieces) {
   const meant = readings.find((reading) => reading.some(namesFood)) ?? readings[0];
   // A guess at a cue such as "without" could clear the food beside it.
   if (meant?.[0].senses.every(({ role }) => role === "food" || role === "filler")) return meant;
-  return [...pieces.filter(isUnmistakable), ...unknown(word, inside)];
+  return [...pieces.filter(isUnmistakable), ...unknown(word, [...inside, ...foodsAtEnd(pieces)])];
+}
+
+// The last part says what a compound is: "Serviettenknödel" are dumplings.
+function foodsAtEnd(pieces) {
+  const { word, senses } = pieces.at(-1);
+  const foods = word.length > SHORTEST_STEM && senses ? senses.map(({ food }) => food) : [];
+  return foods.filter((food) => food?.gluten === "contains" || food?.dairy === "contains");
 }
 
 function readParts(word) {
