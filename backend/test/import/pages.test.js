@@ -112,6 +112,19 @@ test("a list further down the page is not lost", () => {
   }
 });
 
+test("steps above the ingredients are read", () => {
+  const html = article(`${METHOD}<h3>Ingredients</h3>${list(INGREDIENTS)}`);
+  const { ingredients, steps } = extractRecipe(html);
+  assert.deepEqual([ingredients, steps], [INGREDIENTS, STEPS]);
+});
+
+test("a list in two systems of units is read once, but a second batch is kept", () => {
+  const cups = ["2 cups flour", "2 eggs", "1 cup milk"];
+  const read = (lines) => extractRecipe(article(list(lines) + METHOD)).ingredients;
+  assert.deepEqual(read([...cups, "250 g flour", "2 eggs", "240 ml milk"]), cups);
+  assert.equal(read([...cups, "1 cup flour", "1 egg", "½ cup milk"]).length, 6);
+});
+
 test("lines with no amount are kept at either end of a list with no heading", () => {
   const lines = ["Grandma's shake", "Breadcrumbs", ...INGREDIENTS, "Semolina, for dusting"];
   assert.deepEqual(extractRecipe(article(list(lines) + METHOD)).ingredients, lines);

@@ -1,4 +1,10 @@
-import { classifyLine, findRecipeFacts, isMeasuredFood, readRecipeText } from "../../../core.js";
+import {
+  classifyLine,
+  findRecipeFacts,
+  isMeasuredFood,
+  parseIngredientLine,
+  readRecipeText,
+} from "../../../core.js";
 
 const MAX_PAGE_TEXT = 300_000;
 const MAX_LINES = 10_000;
@@ -90,6 +96,23 @@ function recipeLines(page, rest) {
   return end < 0 ? lines : lines.slice(0, end);
 }
 
+/** The steps under their own heading, for a page that has them above the list or far from it. */
+function stepsApart(lines) {
+  const isStep = (line) => line.kind === "step";
+  const heading = lines.findIndex(
+    (line, at) => line.section === "steps" && countFrom(lines, at, 3, isStep) > 0,
+  );
+  if (heading < 0) return [];
+  const rest = lines.slice(heading);
+  const end = rest.findIndex(
+    (line, at) => at > 0 && (line.section === "ingredients" || endsSteps(line, at, rest)),
+  );
+  return rest
+    .slice(1, end < 0 ? undefined : end)
+    .filter((line) => isStep(line) || line.numbered || /[.!]$/.test(line.text))
+    .map((line) => line.text);
+}
+
 const foodsIn = (lines) =>
   new Set(
     lines.filter(hasAmount).flatMap((line) => line.foods.slice(0, 1).map(({ food }) => food.id)),
@@ -102,6 +125,17 @@ function withoutRepeats(parts) {
     (foods[other].size - foods[at].size || other - at) > 0 &&
     [...foods[at]].every((id) => foods[other].has(id));
   return parts.filter((_, at) => !parts.some((_, other) => repeats(at, other)));
+}
+
+/** A switch between US and metric amounts leaves both lists in the page, one after the other. */
+function inOneSystem(ingredients) {
+  const lines = ingredients.map((line) => parseIngredientLine(line));
+  const repeatsAfter = (size, field) =>
+    lines.every((line, at) => line[field] === lines[at % size][field]);
+  const size = [...lines.keys()].find(
+    (count) => count > 2 && lines.length % count === 0 && repeatsAfter(count, "pantryKey"),
+  );
+  return size && !repeatsAfter(size, "unit") ? ingredients.slice(0, size) : ingredients;
 }
 
 /** A page with no recipe markup: finds where the recipe sits and reads it as pasted text. */
@@ -119,8 +153,8 @@ export function readPlainPage({ page: flattened }) {
   if (!recipe) return null;
   const { yieldText, ...times } = findRecipeFacts(textOf(parts.at(-1), FACTS_REACH));
   return {
-    ingredients: recipe.ingredients,
-    steps: recipe.steps,
+    ingredients: inOneSystem(recipe.ingredients),
+    steps: recipe.steps.length > 0 ? recipe.steps : stepsApart(lines),
     yields: yieldText && [yieldText],
     ...times,
   };
