@@ -130,6 +130,20 @@ each(HARMLESS, "no alarm is raised by harmless", ({ verdict, dairy, unrecognised
   assert.deepEqual([verdict, dairy, unrecognised], ["none_found", "none_found", []], ending),
 );
 
+describe("one unknown ingredient in a long list", () => {
+  it("leaves dairy not checked, even on a pack labelled gluten-free", () => {
+    assert.equal(checkAfterList("zorblax. Gluten free.").dairyAdvice, "unknown");
+    assert.equal(checkAfterList("zorblax, whey.").dairyAdvice, "contains");
+    assert.equal(checkAfterList("dates.").dairyAdvice, "none_found");
+  });
+
+  it("gives no verdict when it is one of the first four", () => {
+    const ingredientsText = "water, zorblax, rice, sugar, salt, cocoa, honey, dates, figs, limes.";
+    const { verdict, dairy } = checkProduct({ ingredientsText });
+    assert.deepEqual([verdict, dairy], ["unknown", "unknown"]);
+  });
+});
+
 describe("no gluten is found, yet the advice is not fine,", () => {
   it("when one ingredient of a long list is unknown, unless the pack is labelled", () => {
     for (const ending of ["zorblax", "almond zorblax"]) {

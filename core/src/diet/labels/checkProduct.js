@@ -20,7 +20,7 @@ const VERDICTS = {
  * Text that comes without `allergenTags` is taken as pasted, and not as a database record.
  * Highlights index the given text; a gluten and a dairy highlight may cover the same words.
  * @returns {{ verdict: "likely_gluten" | "may_contain" | "unknown" | "none_found",
- *   dairy: "contains" | "may_contain" | "unknown" | "none_found", evidence: string,
+ *   dairy: "contains" | "may_contain" | "unknown" | "none_found", evidence: string, dairyAdvice: string,
  *   highlights: { start, end, concern, level, reason, foodId }[],
  *   findings: { concern, level, reason }[], unrecognised: string[],
  *   unknownBecause: string | null, labelConflict: boolean }}
@@ -46,10 +46,12 @@ export function checkProduct({ ingredientsText, allergenTags, tracesTags, labelT
   const isLabelledOrClaimed = isLabelled || text.claimsGlutenFree;
   // No gluten was found, but an ingredient that could be anything must not be advised as fine.
   const isUnchecked = verdict === "none_found" && text.hasUnreadIngredient && !isLabelledOrClaimed;
+  const dairy = dairyVerdict(evidenceAbout("dairy"));
   return {
     verdict,
-    dairy: dairyVerdict(evidenceAbout("dairy")),
+    dairy,
     evidence: isUnchecked ? "unrecognised" : evidence,
+    dairyAdvice: dairy === "none_found" && text.hasUnreadIngredient ? "unknown" : dairy,
     highlights: toHighlights(text.signs),
     findings: toFindings(tagSigns),
     unrecognised: text.unrecognised,

@@ -3,6 +3,8 @@ import { LANGUAGES } from "./lexicon.js";
 
 // One unknown ingredient in a list of up to this many is too much.
 const SHORT_LIST = 8;
+// Lists run from most to least, so these make up the bulk of a pack.
+const MAIN_INGREDIENTS = 4;
 const PLAIN = ["none", "often_contaminated"];
 const UNKNOWN_QUALIFIER_DOUBT = 1 / SHORT_LIST;
 
@@ -23,8 +25,9 @@ export function weighUnknowns(items) {
     .filter((name) => name.length > 0 && (name[0].clause !== "traces" || name.some(isUnknown)));
   const doubts = ingredients.map(doubtAbout);
   const total = doubts.reduce((sum, doubt) => sum + doubt, 0);
+  const isMainUnread = ingredients.slice(0, MAIN_INGREDIENTS).some((name) => !name.some(isFood));
   return {
-    isMuchUnknown: isMostlyUnknown || total * SHORT_LIST >= ingredients.length,
+    isMuchUnknown: isMostlyUnknown || isMainUnread || total * SHORT_LIST >= ingredients.length,
     hasUnreadIngredient: doubts.some((doubt) => doubt >= 1),
   };
 }

@@ -20,7 +20,7 @@ export function LabelVerdict({ product }) {
   const advice = adviceFor(reading.evidence, strictness);
   return (
     <Stack>
-      <WithDairyLine gluten={advice} dairy={reading.dairy}>
+      <WithDairyLine gluten={advice} dairy={reading.dairyAdvice}>
         <VerdictCard
           look={ADVICE_LOOKS[advice]}
           subject={product.name}

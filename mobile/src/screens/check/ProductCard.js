@@ -16,7 +16,7 @@ export function ProductCard({ product }) {
   const { t } = useTranslation();
   const { strictness, dairyFree } = useProfile();
   const [isOpen, setOpen] = useState(false);
-  const { verdict, evidence, dairy } = useMemo(() => checkProduct(product), [product]);
+  const { verdict, evidence, dairyAdvice: dairy } = useMemo(() => checkProduct(product), [product]);
   return (
     <>
       <Card onPress={() => setOpen(true)}>
