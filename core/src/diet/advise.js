@@ -1,3 +1,4 @@
+import { namesDish } from "../foods/combine.js";
 import { readFoodName } from "../foods/readFoodName.js";
 import { worstBy } from "../foods/severity.js";
 import { withAnswers } from "./answers.js";
@@ -32,6 +33,7 @@ export function adviseLine({ name, note, answers }, profile) {
   const findings = parts
     .concat(note ? partsOfferedBy(note, name) : [])
     .flatMap((part) => (part.food ? part.evidence : [...part.evidence, UNRECOGNISED]))
+    .concat(namesDish(parts) ? UNRECOGNISED : [])
     .concat(note ? foodsAddedBy(note, name) : [])
     .flatMap((finding) => (answers ? withAnswers(finding, answers) : finding));
 

@@ -9,6 +9,7 @@ const COOKED_AS_DISHES = [
   "stems-and-pods",
   "mushrooms",
 ];
+const COOKED_WITH_MEAT = ["produce", "nuts", "legumes", "grains", "beers-and-wines"];
 const UNKNOWN_DAIRY = { dairy: "unknown", dairyReason: "Its name doesn't say if it has dairy." };
 
 /** The one food that several known words name, or null if together they could be anything. */
@@ -23,6 +24,15 @@ export function combine(modifiers, foods) {
   // Whatever "garlic pretzels" are, they have wheat in them; their dairy is anyone's guess.
   const dish = compound(pieces);
   return dish.dairy === "none_found" ? { ...dish, ...UNKNOWN_DAIRY } : dish;
+}
+
+/** Whether a name's parts read like a menu's dish, whose sauce goes unsaid: "beef with ginger". */
+export function namesDish([first, ...others]) {
+  const isMain = first.food?.category === "meat" || first.food?.group === "shellfish";
+  const isSide = ({ joint, food }) =>
+    joint === "and" &&
+    [food?.category, food?.group].some((kind) => COOKED_WITH_MEAT.includes(kind));
+  return isMain && others.some(isSide);
 }
 
 // "Lemon basil" is only a plant, whereas "garlic mushrooms" are a dish that may be breaded.

@@ -38,7 +38,10 @@ export function withDoubts(terms) {
     const isAfterFood = at === nounAt + 1 && !term.tokens[0].pause;
     const isDoubted = rules().some(
       (rule) =>
-        rule.keys.has(key) && (isAfterFood || !rule.afterFood) && covers(rule, terms[nounAt].food),
+        rule.keys.has(key) &&
+        (isAfterFood || !rule.afterFood) &&
+        !(rule.singular && term.tokens[0].isPlural) &&
+        covers(rule, terms[nounAt].food),
     );
     return isDoubted ? { ...term, kind: "unknown" } : term;
   });

@@ -147,6 +147,39 @@ for (const [rule, advice, names] of [
     ["golden raisins", "hard cheese", "lemon twist", "pineapple rings", "broccoli crown"],
   ],
   [
+    "meat with a vegetable or a wine is a dish, and its sauce is not named",
+    "not_checked",
+    ["chicken with broccoli", "beef with ginger and spring onion", "mussels in white wine"],
+  ],
+  [
+    "a list, or what a food is packed in, is no dish",
+    "fine",
+    ["beef and pork", "peas and carrots", "bacon and eggs", "tuna in olive oil", "crab in brine"],
+  ],
+  [
+    "a plain word can name a bake or a seasoned product",
+    "not_checked",
+    ["zucchini slice", "steak slice", "dried squid", "sweet pork", "canned coffee"],
+  ],
+  ["several slices are only a cut", "fine", ["zucchini slices", "apple slices", "steak slices"]],
+  [
+    "a descriptor and a food can be the name of a dish",
+    "avoid",
+    ["grilled eel", "baked clams", "red pork", "high tea", "cinnamon wheels", "Dutch apple"],
+  ],
+  [
+    "wheat is found in other languages, whatever is claimed",
+    "avoid",
+    ["farine de blé", "Weizenmehl", "pan rallado", "gluten-free harina de trigo"],
+  ],
+  [
+    "a word for a plain food's kind raises no alarm",
+    "fine",
+    ["instant or dry active yeast", "creamy natural peanut butter", "gravy beef", "soup bones"],
+  ],
+  ["cuts are known", "fine", ["pork shoulder or butt", "elk steaks", "lamb backstrap"]],
+  ["what is not eaten needs no check", "fine", ["bamboo skewers", "muffin cases"]],
+  [
     "a question is no claim",
     "avoid",
     ["is soy sauce gluten free", "pasta gluten free?", "rice (contains gluten)"],
