@@ -1,4 +1,5 @@
 import words from "../../../data/lines/words.json" with { type: "json" };
+import { foodsMentioned } from "../../foods/foodsMentioned.js";
 import { identifyFood, pantryKeyOf } from "../../foods/readFoodName.js";
 import { withFullerName } from "./fullerName.js";
 import { plainWord } from "./leadingPhrase.js";
@@ -13,15 +14,33 @@ const BULLET = /^(?:[-–—*•·+> \u2190-\u2bff\ud800-\udfff]|\ufe0f|\u200d)+
 const OPTIONAL = /(^|[(,;–—-] ?)optional\b:? ?|(\b(?:is|are|not))? optional$/gi;
 const DIGIT = /^[x×]?[\d¼-¾⅐-⅞]/;
 
-/** "Juice of 2 lemons" is two lemons. */
+/** "Juice of 2 lemons" and "zest 2 lemons" are two lemons. */
 function readPartOf(text) {
   const parts = text.split(" ");
   const link = parts.findIndex(
     (word, at) =>
-      ["of", "from"].includes(word) && words.parts.includes(plainWord(parts[at - 1] ?? "")),
+      (["of", "from"].includes(word) || DIGIT.test(word)) &&
+      words.parts.includes(parts[at - 1]?.toLowerCase()),
   );
-  const read = link > 0 && readAmount(parts.slice(link + 1).join(" "));
-  return read ? { ...read, sizes: [parts.slice(0, link).join(" "), ...read.sizes] } : null;
+  const read =
+    link > 0 &&
+    readAmount(
+      parts
+        .slice(link)
+        .join(" ")
+        .replace(/^(?:of|from) /, ""),
+    );
+  // "Lemon juice 2 tbsp" has its amount last.
+  if (!read || (DIGIT.test(parts[link]) && (read.amount.unit || !foodsMentioned(read.rest).length)))
+    return null;
+  return { ...read, sizes: [parts.slice(0, link).join(" "), ...read.sizes] };
+}
+
+/** "To serve: rice" is rice, to serve. */
+function withPurposeLast(text) {
+  return text.replace(/^([^:]+): ?(.+)/, (written, purpose, rest) =>
+    words.purposes.includes(purpose.toLowerCase()) ? `${rest} (${purpose.toLowerCase()})` : written,
+  );
 }
 
 /** The name comes first: "Flour: 200 g", "milk (1 cup)", "eggs x2". */
@@ -43,7 +62,8 @@ function readAmountAfterName(text) {
   )
     return null;
   const isMarked = /(?:[:=,–—-]| [x×])$/.test(name) || /^[x×(]/.test(parts[at]);
-  if (!read.amount.unit && !(isMarked && ["", ")"].includes(read.rest))) return null;
+  const isCount = ["", ")", ...words.sizes].includes(read.rest.split(",")[0]);
+  if (!read.amount.unit && !(isMarked && isCount)) return null;
   return { ...read, rest: `${name.replace(/ [x×=]$/, "")}, ${read.rest}` };
 }
 
@@ -92,13 +112,14 @@ function takeAside(amount, aside) {
 
 function readLine(line) {
   let optional = false;
-  const text = line
+  const unmarked = line
     .replace(BULLET, "")
     .replace(OPTIONAL, (written, before = "", negated) => {
       optional ||= !negated;
       return negated ? written : before;
     })
     .replace(/^\(\) ?/, "");
+  const text = withPurposeLast(unmarked);
   const read = readAmount(text) ?? readPartOf(text) ?? readAmountAfterName(text);
   let amount = read?.amount ?? NO_AMOUNT;
   const soldPrepared = findUnit(amount.unit)?.kind === "container";

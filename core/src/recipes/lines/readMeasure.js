@@ -6,12 +6,13 @@ import { findUnit, unitsPer } from "./units.js";
 // Each reader takes text that starts at what it reads, and gives its values and the `rest`, or null.
 
 const FRACTION =
-  /^(?:(\d+)(?:(?: and | & | ?\+ ?|[ -])|(?=[¼-¾⅐-⅞])))?([¼-¾⅐-⅞]|\d{1,2} ?[/⁄] ?\d{1,2}(?!\d))/;
+  /^(?:(\d+)(?:(?: and | & | ?\+ ?|[ -])|(?=[¼-¾⅐-⅞])))?([¼-¾⅐-⅞]|\d{1,2} ?[/⁄] ?\d{1,2}(?!\d))(?:(?:rd|th)s?\b)?/;
 const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3}|[. ]000)+(?!\d)/;
 const DECIMAL = /^(?:\d+[.,]\d+|\.\d+|\d+)/;
 const NOT_A_COUNT = /^(?: ?[%°]|(?:st|nd|rd|th| percent)\b)/;
 const UNIT = /^(?:- ?)?((?:fl|fluid)\b[. -]*)?([a-z]+|["”″])(?:\(e?s\))?\.?(?![a-zà-ÿ'’])/i;
 const DIMENSION = /^-(?:thick|long|wide)\b/;
+const OTHER_CONTAINER = /^ or (?:can|bottle|jar|carton)s?\b/i;
 const RANGE = /^(?:-? ?(?:to|or)[ -]|[-–—~]) ?/i;
 const PLUS = /^(?:plus|and|\+) ?/i;
 
@@ -20,7 +21,7 @@ const notAnAmount = leadingPhrase(words.notAmounts);
 const hedge = leadingPhrase(words.hedges);
 const unitSize = leadingPhrase(words.sizes, words.unitSizes);
 const article = leadingPhrase(["a", "an", "of a", "of an"]);
-const dozen = leadingPhrase(["dozen"]);
+const dozen = leadingPhrase(["dozen", "doz"]);
 
 function matchNumber(text) {
   const fraction = FRACTION.exec(text);
@@ -41,6 +42,9 @@ function readNumber(text) {
   if (!(value > 0 && value < Infinity) || takePhrase(notAnAmount, text)[0]) return null;
   if (NOT_A_COUNT.test(text.slice(written.length))) return null;
   const after = text.slice(written.length).trimStart();
+  // "Two and a half".
+  const part = /^and [a-z]/i.test(after) && readNumber(after.slice("and ".length));
+  if (part && part.value < 1) return { ...part, value: value + part.value };
   const [dozens, rest] = takePhrase(dozen, value < 1 ? takePhrase(article, after)[1] : after);
   return { value: dozens ? value * 12 : value, rest };
 }
@@ -55,7 +59,7 @@ export function readUnit(text) {
   const match = UNIT.exec(text);
   const unit = match && findUnit(match[1] ? `fl ${match[2]}` : match[2]);
   if (!unit || takePhrase(notAnAmount, text)[0]) return null;
-  const rest = text.slice(match[0].length).replace(DIMENSION, "");
+  const rest = text.slice(match[0].length).replace(DIMENSION, "").replace(OTHER_CONTAINER, "");
   const startsCompound = text[0] !== "-" && unit.kind !== "length" && /^-[a-z]/i.test(rest);
   return startsCompound
     ? null
@@ -105,9 +109,11 @@ export function withSecondPart(first) {
 export function readMeasure(text) {
   const [hedged, rest] =
     text[0] === "~" ? ["~", text.slice(1).trimStart()] : takePhrase(hedge, text);
-  const single = readSingle(rest);
-  if (!single) return null;
+  const afterHedge = readSingle(rest);
+  // In "a scant cup" the "a" is the number.
+  const single = afterHedge ?? (hedged && readSingle(text));
+  if (!single || !(afterHedge || single.unit)) return null;
   const measure = withSecondPart(withRange(single));
   const startsName = !measure.unit && /^-[a-z]/i.test(measure.rest);
-  return startsName ? null : { ...measure, hedged };
+  return startsName ? null : { ...measure, hedged: afterHedge ? hedged : "" };
 }
