@@ -1,4 +1,4 @@
-import { pantryKeyOf } from "../../foods/readFoodName.js";
+import { identifyFood, pantryKeyOf } from "../../foods/readFoodName.js";
 import { adviseLine } from "../advise.js";
 import { qualifierIn } from "../noteEvidence.js";
 import { adjustedAmount } from "./adjustedAmount.js";
@@ -33,6 +33,17 @@ function ruledOutName(line, profile) {
   return conflicts({ ...line, note: null }, profile) ? line.name : `${qualifier} ${line.name}`;
 }
 
+/** An oil that the note offers for a ruled-out fat joins the name: "butter, melted, or olive oil". */
+function withOfferedOil(line, profile) {
+  const clauses = line.note?.split(", ") ?? [];
+  const offer = clauses.find(
+    (clause) => /^or \D+ oil$/i.test(clause) && identifyFood(clause)?.category === "oils",
+  );
+  if (!offer || !ruledOutName(line, profile)) return line;
+  const note = clauses.filter((clause) => clause !== offer).join(", ") || null;
+  return { ...line, name: `${line.name} ${offer.replace(/ use\b/, "")}`, note };
+}
+
 function withWarning(line, advice, swaps, { profile, context }) {
   const refusal = swaps.find((swap) => !swap.name) ?? { note: BY_HAND };
   return {
@@ -45,7 +56,8 @@ function withWarning(line, advice, swaps, { profile, context }) {
 /** A line made to suit the profile, or else given a warning, and the `changes` for the steps to follow. */
 export function convertLine(original, setting) {
   const { profile } = setting;
-  const { warning, seeRecipeId, ...line } = original;
+  const { warning, seeRecipeId, ...unwarned } = original;
+  const line = withOfferedOil(unwarned, profile);
   const advice = adviseLine(line, profile);
   if (advice.conflicts.length === 0) return { line: warning ? line : original, changes: [] };
 

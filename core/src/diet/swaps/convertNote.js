@@ -73,7 +73,7 @@ export function convertNote(line, name, profile) {
       .map((target) => ({ ...target, swap: swapForRoles(swapsForTarget(target, profile), []) }))
       .filter(({ swap }) => swap.name);
     changes.push(...swapped);
-    const edits = swapped.map((change) => ({ ...change, words: change.swap.name }));
+    const edits = swapped.map((change) => ({ ...change, words: change.swap.plainName }));
     return applyEdits(clause.text, edits);
   });
   return { clauses: [...statesLost(line.name, name).filter(() => !isNowOil), ...kept], changes };

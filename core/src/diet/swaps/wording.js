@@ -5,7 +5,7 @@ import { tokenize } from "../../foods/tokenize.js";
 import { once } from "../../memo.js";
 import { inflectPhrase } from "../../recipes/lines/inflect.js";
 import { adviseIngredient } from "../advise.js";
-import { suits } from "./mentions.js";
+import { suits, wordsOf } from "./mentions.js";
 
 const CLAIMS = ["", "gluten-free ", "dairy-free ", "gluten-free dairy-free "];
 
@@ -32,9 +32,11 @@ function unbranded(food) {
   return food.group === "sweet-bakes" ? inflectPhrase(name, true) : name;
 }
 
-/** The author's words for a food, as they would stand inside a sentence, unless they are a brand. */
+/** The author's words for a food, as they would stand inside a sentence, unless a brand or misspelled. */
 export function genericName({ food, written }) {
-  const name = isBrand(written) ? unbranded(food.plain ?? food) : written.toLowerCase();
+  const isMisspelled = wordsOf(written).some((word) => words.misspellings.includes(word));
+  const name =
+    isBrand(written) || isMisspelled ? unbranded(food.plain ?? food) : written.toLowerCase();
   return words.notKept
     .reduce((kept, phrase) => kept.replace(`${phrase} `, ""), name)
     .split(" ")
