@@ -33,6 +33,51 @@ test("a group's name is no ingredient, but a line with food after its colon is",
   );
 });
 
+const keptOf = (ingredients, title) =>
+  draft({ ingredients, title }).ingredients.map(({ text }) => text);
+
+for (const [name, ...group] of [
+  ["Sourdough Version", "100 g sourdough starter"],
+  ["Dry Ingredients", "2 cups flour"],
+  ["Final Dough", "300 g water", "500 g bread flour"],
+  ["To brush on the rolls after baking", "1 egg"],
+  ["White Frosting", "4 oz cream cheese", "2 cups powdered sugar"],
+  ["Apple filling", "6 apples", "2 tbsp sugar"],
+  ["Topping (optional)", "chopped nuts"],
+]) {
+  test(`"${name}" only names the lines under it`, () => {
+    assert.deepEqual(keptOf([name, ...group]), group);
+  });
+}
+
+test("a line with no amount stays if it could be bought", () => {
+  for (const lines of [
+    ["Soy Sauce", "200 g noodles", "1 cup soy milk"],
+    ["Yum Yum Sauce", "1 cup mayonnaise", "2 tbsp oil"],
+    ["Pizza Dough", "1 cup marinara", "2 tbsp flour"],
+    ["Pie Crust", "6 apples", "1 cup flour"],
+    ["Store-bought pastry", "200 g flour"],
+    ["Cherry Pie Filling", "1 cup cherries", "1 pie crust"],
+    ["To serve crusty bread", "2 eggs"],
+    ["To top the soup croutons", "2 eggs"],
+  ]) {
+    assert.deepEqual(keptOf(["Wet ingredients", "1 egg", ...lines]), ["1 egg", ...lines]);
+  }
+});
+
+test("a product's name is a group's only beside other groups, or as the title", () => {
+  const crust = ["Pie Crust", "2 cups flour"];
+  assert.deepEqual(keptOf(crust), crust);
+  assert.deepEqual(keptOf(["For the pie", ...crust]), crust);
+  assert.deepEqual(keptOf([...crust, "Topping", "1 egg"]), ["2 cups flour", "1 egg"]);
+  assert.deepEqual(keptOf(["Pancakes", "2 cups flour"], "Pancakes"), ["2 cups flour"]);
+});
+
+test("steps lose their numbers", () => {
+  const { steps } = draft({ steps: ["Step 1", "Step 2\nBoil.", "3. Drain.", "1.5 cups go in."] });
+  assert.deepEqual(steps, ["Boil.", "Drain.", "1.5 cups go in."]);
+});
+
 test("servings count people", () => {
   for (const yieldText of [
     "4",

@@ -7,7 +7,7 @@ import { vocabulary, wordsBesideNumbers } from "./vocabulary.js";
 export const PICTURES =
   /(?:[\u200e\u200f\u2060-\u2064\u2190-\u2bff\ud800-\udfff]|\ufe0f|\u200d|\u20e3)+/g;
 const BULLET = /^(?:[-–—•·+>▢□☐▪◦●‣]+|\*(?!\*)) ?(?:\[[ x]?\] ?)?/;
-const STEP_NUMBER = /^(?:step ?\d{1,2}\b ?[.):–-]?|\d{1,2}[.)](?!\d)|\d\ufe0f?\u20e3) ?/i;
+const STEP_NUMBER = /^(?:step ?\d{1,2}\b ?[.):–-]?|\d{1,2}[.)](?!\d)|\d\ufe0f?\u20e3)\s*/i;
 const HASHTAG = /#[^\s\d#][^\s#]*/g;
 const LONGEST_PHRASE = 9;
 

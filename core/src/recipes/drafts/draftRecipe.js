@@ -1,11 +1,8 @@
 import { convertRecipe } from "../../diet/swaps/convertRecipe.js";
 import { parseIngredientLine } from "../lines/parseIngredientLine.js";
+import { withoutStepNumber } from "./classifyLine.js";
+import { withoutGroupNames } from "./groupNames.js";
 import { readServings, readTimes } from "./recipeFacts.js";
-
-// Recipe markup has no place for a group's name, so sites list it among the ingredients.
-const GROUP_NAME =
-  /^(?:[^\d¼-¾]{1,50}:|for the(?: [a-z-]+){1,3}|to (?:serve|finish|garnish|decorate|assemble))$/i;
-const isIngredient = (line, at, lines) => at === lines.length - 1 || !GROUP_NAME.test(line);
 
 /**
  * An unsaved recipe from what `readRecipeText` or the page reader found, converted for the profile.
@@ -13,6 +10,7 @@ const isIngredient = (line, at, lines) => at === lines.length - 1 || !GROUP_NAME
  */
 export function draftRecipe(extracted, profile) {
   const { title, ingredients, steps = [], yieldText = null, sourceUrl = null } = extracted;
+  const lines = ingredients.map((line) => parseIngredientLine(line));
   const recipe = {
     source: sourceUrl ? "imported" : "manual",
     sourceUrl,
@@ -21,8 +19,8 @@ export function draftRecipe(extracted, profile) {
     yieldText,
     ...readTimes(extracted),
     difficulty: null,
-    ingredients: ingredients.filter(isIngredient).map((line) => parseIngredientLine(line)),
-    steps,
+    ingredients: withoutGroupNames(lines, title),
+    steps: steps.map(withoutStepNumber).filter(Boolean),
   };
   return convertRecipe(recipe, profile);
 }
