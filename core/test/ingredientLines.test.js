@@ -35,6 +35,7 @@ const LINES = [
   ["constructor", null, null, "constructor"],
   ["Flour: 200 g", 200, "g", "Flour"],
   ["eggs x2", 2, null, "eggs"],
+  ["X2 eggs", 2, null, "eggs"],
   ["Onion – 1 large", 1, null, "Onion", { note: "large" }],
   ["Sixteen prawns", 16, null, "prawns"],
   ["a third of a cup of milk", 1 / 3, "cup", "milk"],

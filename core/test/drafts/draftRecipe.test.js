@@ -42,6 +42,7 @@ for (const [name, ...group] of [
   ["Final Dough", "300 g water", "500 g bread flour"],
   ["To brush on the rolls after baking", "1 egg"],
   ["White Frosting", "4 oz cream cheese", "2 cups powdered sugar"],
+  ["Pink Icing", "1 batch buttercream", "2 drops food coloring"],
   ["Apple filling", "6 apples", "2 tbsp sugar"],
   ["Topping (optional)", "chopped nuts"],
 ]) {

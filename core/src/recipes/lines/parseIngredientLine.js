@@ -118,7 +118,7 @@ function readLine(line) {
       optional ||= !negated;
       return negated ? written : before;
     })
-    .replace(/^\(\) ?/, "");
+    .replace(/^\(\) ?|^[x×](?=\d)/i, "");
   const text = withPurposeLast(unmarked);
   const read = readAmount(text) ?? readPartOf(text) ?? readAmountAfterName(text);
   let amount = read?.amount ?? NO_AMOUNT;
