@@ -64,6 +64,10 @@ for (const [rule, dairy, names] of [
       "coconut cream or heavy",
       "butter or green beans",
       "mashed russet potatoes",
+      "baked ziti",
+
+      "3 in 1 coffee",
+      "masala tea",
       "Irish coffee",
     ],
   ],

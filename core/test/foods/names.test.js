@@ -165,7 +165,15 @@ for (const [rule, advice, names] of [
   [
     "a descriptor and a food can be the name of a dish",
     "avoid",
-    ["grilled eel", "baked clams", "red pork", "high tea", "cinnamon wheels", "Dutch apple"],
+    [
+      "three cup chicken",
+      "grilled eel",
+      "baked clams",
+      "red pork",
+      "high tea",
+      "cinnamon wheels",
+      "Dutch apple",
+    ],
   ],
   [
     "wheat is found in other languages, whatever is claimed",
