@@ -17,11 +17,16 @@ const wholeLibraries = {
   regex: "^(lucide-react-native|date-fns|zod)$",
   message: "Import a single icon, a single date function or zod/v3, to keep the bundle small.",
 };
+const wholeCore = {
+  regex: "^@companion/core$",
+  message: "Import one area of core, so that the first screen loads only what it needs.",
+};
 const appLayer = (folders, ...patterns) =>
   forbid(
     folders.map((folder) => `mobile/src/${folder}/**`),
     layers("backend", "core"),
     wholeLibraries,
+    wholeCore,
     ...patterns,
   );
 

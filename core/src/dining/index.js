@@ -1,5 +1,4 @@
 export { restaurantById } from "./catalog.js";
-export { MENU_RATINGS, menuRatingFor } from "./menuRatings.js";
 export { countMenu, rateMenu } from "./rateMenu.js";
 export { MAX_SPOT_NAME, MAX_SPOT_NOTE, MAX_SPOT_RATING, safeSpotRowSchema } from "./safeSpot.js";
 export { searchRestaurants } from "./search.js";

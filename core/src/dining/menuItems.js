@@ -1,6 +1,6 @@
 import FINDINGS from "../../data/dining/findings.json" with { type: "json" };
 import { STRICTNESS_LEVELS } from "../diet/strictness.js";
-import { MENU_RATINGS, menuRatingFor } from "./menuRatings.js";
+import { MENU_RATINGS, menuRatingFor } from "../diet/menuRatings.js";
 
 const byLevel = (valueAt) =>
   Object.fromEntries(STRICTNESS_LEVELS.map((level) => [level, valueAt(level)]));

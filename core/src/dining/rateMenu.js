@@ -1,5 +1,5 @@
 import { levelOf } from "./levelOf.js";
-import { MENU_RATINGS } from "./menuRatings.js";
+import { MENU_RATINGS } from "../diet/menuRatings.js";
 
 const DAIRY_BEST_FIRST = ["none_found", "unknown", "may_contain", "contains"];
 

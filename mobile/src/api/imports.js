@@ -1,4 +1,4 @@
-import { IMPORT_TIMEOUT_MS, importJobSchema } from "@companion/core";
+import { IMPORT_TIMEOUT_MS, importJobSchema } from "@companion/core/recipes/drafts";
 import { callApi } from "./client.js";
 
 const callForJob = (options) =>

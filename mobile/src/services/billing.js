@@ -1,4 +1,4 @@
-import { entitlementAt, NO_ENTITLEMENT, subscribe } from "@companion/core";
+import { entitlementAt, NO_ENTITLEMENT, subscribe } from "@companion/core/premium";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { isOnline } from "./connectivity.js";
 

@@ -1,4 +1,4 @@
-import { MAX_EXPORT_MEGABYTES, readExport, writeExport } from "@companion/core";
+import { MAX_EXPORT_MEGABYTES, readExport, writeExport } from "@companion/core/backup";
 import { formatISO } from "date-fns/formatISO";
 import { t } from "i18next";
 import { offerFile, pickFile } from "../services/files";

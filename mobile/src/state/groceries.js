@@ -1,4 +1,4 @@
-import { editGrocery, groceryRowFor, mergeIntoList, pantryFoodOf } from "@companion/core";
+import { editGrocery, groceryRowFor, mergeIntoList, pantryFoodOf } from "@companion/core/grocery";
 import { t } from "i18next";
 import { groceryRepository } from "../db/groceryRepository.js";
 import { createCollection, newRecord, saveTogether } from "./createCollection.js";

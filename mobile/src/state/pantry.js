@@ -1,4 +1,4 @@
-import { describePantryItem } from "@companion/core";
+import { describePantryItem } from "@companion/core/pantry";
 import { t } from "i18next";
 import { pantryRepository } from "../db/pantryRepository.js";
 import { createCollection, newRecord } from "./createCollection.js";

@@ -1,4 +1,4 @@
-import { entitlementAt, mayUse, NO_ENTITLEMENT } from "@companion/core";
+import { entitlementAt, mayUse, NO_ENTITLEMENT } from "@companion/core/premium";
 import { useNavigation } from "@react-navigation/native";
 import { create } from "zustand";
 import { billing } from "../services/billing.js";

@@ -1,4 +1,6 @@
-import { catalogRecipes, indexRecipes, withFlags } from "@companion/core";
+import { catalogRecipes } from "@companion/core/recipes/catalog";
+import { indexRecipes } from "@companion/core/recipes/finding";
+import { withFlags } from "@companion/core/recipes/guidance";
 import { t } from "i18next";
 import { useMemo } from "react";
 import { recipeRepository } from "../db/recipeRepository.js";

@@ -1,4 +1,4 @@
-import { plannedReminders } from "@companion/core";
+import { plannedReminders } from "@companion/core/reminders";
 import { t } from "i18next";
 import { AppState } from "react-native";
 import { create } from "zustand";

@@ -1,4 +1,4 @@
-import { catalogRecipes } from "@companion/core";
+import { catalogRecipes } from "@companion/core/recipes/catalog";
 import { create } from "zustand";
 import { NewerDatabaseError } from "../db/connection.js";
 import { claimStorage } from "../services/storageAccess";

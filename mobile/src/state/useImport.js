@@ -1,4 +1,4 @@
-import { IMPORT_TIMEOUT_MS } from "@companion/core";
+import { IMPORT_TIMEOUT_MS } from "@companion/core/recipes/drafts";
 import { useEffect, useRef, useState } from "react";
 import { fetchImportJob, startImportJob } from "../api/imports.js";
 import { isOnline } from "../services/connectivity.js";

@@ -1,4 +1,4 @@
-import { photoSuggestions } from "@companion/core";
+import { photoSuggestions } from "@companion/core/pantry";
 import { useEffect, useState } from "react";
 import { ApiFailure } from "../api/client.js";
 import { detectFoods } from "../api/media.js";

@@ -1,4 +1,4 @@
-import { findRecipes } from "@companion/core";
+import { findRecipes } from "@companion/core/recipes/finding";
 import { useMemo } from "react";
 import { useFavouriteIds } from "./favourites.js";
 import { pantry } from "./pantry.js";

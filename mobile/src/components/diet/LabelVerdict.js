@@ -1,4 +1,5 @@
-import { adviceFor, checkProduct, MAX_LABEL_LENGTH } from "@companion/core";
+import { adviceFor } from "@companion/core/diet";
+import { checkProduct, MAX_LABEL_LENGTH } from "@companion/core/diet/labels";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../state/profile.js";

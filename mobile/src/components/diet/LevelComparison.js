@@ -1,4 +1,4 @@
-import { adviceFor, menuRatingFor, STRICTNESS_LEVELS } from "@companion/core";
+import { adviceFor, menuRatingFor, STRICTNESS_LEVELS } from "@companion/core/diet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useProfile } from "../../state/profile.js";

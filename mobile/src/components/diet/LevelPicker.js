@@ -1,4 +1,5 @@
-import { recipeCountsByLevel, STRICTNESS_LEVELS } from "@companion/core";
+import { STRICTNESS_LEVELS } from "@companion/core/diet";
+import { recipeCountsByLevel } from "@companion/core/recipes/finding";
 import { useTranslation } from "react-i18next";
 import { profileSetting, useProfile } from "../../state/profile.js";
 import { useRecipeIndex } from "../../state/recipes.js";

@@ -1,4 +1,4 @@
-import { REASONS } from "@companion/core";
+import { REASONS } from "@companion/core/profile";
 import { useTranslation } from "react-i18next";
 import { profileSetting, useProfile } from "../../state/profile.js";
 import { Stack } from "../Layout.js";

@@ -1,4 +1,4 @@
-import { swapsFor } from "@companion/core";
+import { swapsFor } from "@companion/core/diet/swaps";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../state/profile.js";
 import { Card } from "../Card.js";

@@ -1,4 +1,4 @@
-import { recipeFits } from "@companion/core";
+import { recipeFits } from "@companion/core/recipes/guidance";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useProfile } from "../../state/profile.js";

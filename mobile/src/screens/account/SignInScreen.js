@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, registrationSchema, signInSchema } from "@companion/core";
+import { MIN_PASSWORD_LENGTH, registrationSchema, signInSchema } from "@companion/core/account";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

@@ -1,4 +1,4 @@
-import { hasValidCheckDigit } from "@companion/core";
+import { hasValidCheckDigit } from "@companion/core/products";
 import { useTranslation } from "react-i18next";
 import { Disclaimer } from "../../components/diet/Disclaimer.js";
 import { LabelVerdict } from "../../components/diet/LabelVerdict.js";

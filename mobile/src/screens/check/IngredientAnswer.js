@@ -1,4 +1,6 @@
-import { adviseIngredient, suggestFoods, suggestSpellings, swapsFor } from "@companion/core";
+import { adviseIngredient } from "@companion/core/diet";
+import { swapsFor } from "@companion/core/diet/swaps";
+import { suggestFoods, suggestSpellings } from "@companion/core/foods";
 import { useTranslation } from "react-i18next";
 import { FoodAdvice } from "../../components/diet/FoodAdvice.js";
 import { CatalogLink } from "../../components/recipes/CatalogLink.js";

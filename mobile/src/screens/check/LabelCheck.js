@@ -1,4 +1,4 @@
-import { MAX_LABEL_LENGTH } from "@companion/core";
+import { MAX_LABEL_LENGTH } from "@companion/core/diet/labels";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Disclaimer } from "../../components/diet/Disclaimer.js";

@@ -1,4 +1,5 @@
-import { adviceFor, checkProduct } from "@companion/core";
+import { adviceFor } from "@companion/core/diet";
+import { checkProduct } from "@companion/core/diet/labels";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge.js";

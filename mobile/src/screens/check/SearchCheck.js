@@ -1,4 +1,4 @@
-import { barcodeSchema, MAX_PRODUCT_SEARCH, MIN_PRODUCT_SEARCH } from "@companion/core";
+import { barcodeSchema, MAX_PRODUCT_SEARCH, MIN_PRODUCT_SEARCH } from "@companion/core/products";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

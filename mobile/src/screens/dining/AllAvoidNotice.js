@@ -1,4 +1,4 @@
-import { countMenu } from "@companion/core";
+import { countMenu } from "@companion/core/dining";
 import { useTranslation } from "react-i18next";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";

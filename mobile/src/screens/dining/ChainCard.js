@@ -1,4 +1,4 @@
-import { countMenu } from "@companion/core";
+import { countMenu } from "@companion/core/dining";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "i18next";
 import { memo } from "react";

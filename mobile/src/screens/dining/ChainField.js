@@ -1,4 +1,4 @@
-import { restaurantById, searchRestaurants } from "@companion/core";
+import { restaurantById, searchRestaurants } from "@companion/core/dining";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormChips } from "../../components/forms/FormChips.js";

@@ -1,4 +1,4 @@
-import { diningTips } from "@companion/core";
+import { diningTips } from "@companion/core/dining";
 import { useTranslation } from "react-i18next";
 import { Disclaimer } from "../../components/diet/Disclaimer.js";
 import { Page } from "../../components/Page.js";

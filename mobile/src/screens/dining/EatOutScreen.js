@@ -1,4 +1,4 @@
-import { MAX_SPOT_NAME, searchRestaurants } from "@companion/core";
+import { MAX_SPOT_NAME, searchRestaurants } from "@companion/core/dining";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

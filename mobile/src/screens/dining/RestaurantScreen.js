@@ -1,4 +1,5 @@
-import { MENU_RATINGS, orderingTips, rateMenu, restaurantById } from "@companion/core";
+import { MENU_RATINGS } from "@companion/core/diet";
+import { orderingTips, rateMenu, restaurantById } from "@companion/core/dining";
 import { t } from "i18next";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";

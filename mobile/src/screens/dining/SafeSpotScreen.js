@@ -1,9 +1,5 @@
-import {
-  MAX_SPOT_NAME,
-  MAX_SPOT_NOTE,
-  safeSpotRowSchema,
-  STRICTNESS_LEVELS,
-} from "@companion/core";
+import { STRICTNESS_LEVELS } from "@companion/core/diet";
+import { MAX_SPOT_NAME, MAX_SPOT_NOTE, safeSpotRowSchema } from "@companion/core/dining";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

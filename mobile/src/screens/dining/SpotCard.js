@@ -1,4 +1,5 @@
-import { restaurantById, strictnessRank } from "@companion/core";
+import { strictnessRank } from "@companion/core/diet";
+import { restaurantById } from "@companion/core/dining";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "i18next";
 import { memo } from "react";

@@ -1,4 +1,4 @@
-import { MAX_SPOT_RATING } from "@companion/core";
+import { MAX_SPOT_RATING } from "@companion/core/dining";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Icon } from "../../components/Icon.js";

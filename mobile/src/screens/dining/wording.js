@@ -1,4 +1,4 @@
-import { MAX_SPOT_RATING } from "@companion/core";
+import { MAX_SPOT_RATING } from "@companion/core/dining";
 import { t } from "i18next";
 
 export const describeLevel = ({ strictness }) => t(`diet.levels.${strictness}.name`);

@@ -1,4 +1,4 @@
-import { buyOneThing } from "@companion/core";
+import { buyOneThing } from "@companion/core/recipes/finding";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "../../components/Chip.js";

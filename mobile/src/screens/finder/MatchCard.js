@@ -1,4 +1,4 @@
-import { missingNames } from "@companion/core";
+import { missingNames } from "@companion/core/recipes/guidance";
 import { t } from "i18next";
 import { memo } from "react";
 import { Badge } from "../../components/Badge.js";

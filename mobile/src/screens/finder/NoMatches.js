@@ -1,4 +1,4 @@
-import { suggestLoosening } from "@companion/core";
+import { suggestLoosening } from "@companion/core/recipes/finding";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

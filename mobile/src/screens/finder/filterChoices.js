@@ -1,4 +1,10 @@
-import { DIFFICULTIES, MEALS, MISSING_LIMITS, SORTS, TIME_LIMITS } from "@companion/core";
+import {
+  DIFFICULTIES,
+  MEALS,
+  MISSING_LIMITS,
+  SORTS,
+  TIME_LIMITS,
+} from "@companion/core/recipes/finding";
 import { t } from "i18next";
 
 export const NO_FILTERS = {

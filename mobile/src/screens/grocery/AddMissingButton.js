@@ -1,4 +1,4 @@
-import { missingGroceries } from "@companion/core";
+import { missingGroceries } from "@companion/core/grocery";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { addRecipeRows } from "../../state/groceries.js";

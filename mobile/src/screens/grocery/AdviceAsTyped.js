@@ -1,4 +1,5 @@
-import { adviseLine, editGrocery, groceryFormSchema, groceryWarnings } from "@companion/core";
+import { adviseLine } from "@companion/core/diet";
+import { editGrocery, groceryFormSchema, groceryWarnings } from "@companion/core/grocery";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

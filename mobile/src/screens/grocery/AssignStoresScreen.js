@@ -1,4 +1,4 @@
-import { groupGroceries } from "@companion/core";
+import { groupGroceries } from "@companion/core/grocery";
 import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-import { groupGroceries } from "@companion/core";
+import { groupGroceries } from "@companion/core/grocery";
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";

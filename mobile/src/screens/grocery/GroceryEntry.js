@@ -1,4 +1,5 @@
-import { MAX_GROCERY_NAME, MAX_PANTRY_PASTE, readFoodList } from "@companion/core";
+import { MAX_GROCERY_NAME } from "@companion/core/grocery";
+import { MAX_PANTRY_PASTE, readFoodList } from "@companion/core/pantry";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

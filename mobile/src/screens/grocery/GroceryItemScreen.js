@@ -3,7 +3,7 @@ import {
   groceryFormSchema,
   MAX_GROCERY_DETAIL,
   MAX_GROCERY_NAME,
-} from "@companion/core";
+} from "@companion/core/grocery";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { describeGrocery } from "@companion/core";
+import { describeGrocery } from "@companion/core/grocery";
 import { StyleSheet } from "react-native";
 import { Text } from "../../components/Text.js";
 import { useProfile } from "../../state/profile.js";

@@ -1,4 +1,4 @@
-import { MAX_STORE_NAME, storeFormSchema } from "@companion/core";
+import { MAX_STORE_NAME, storeFormSchema } from "@companion/core/grocery";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

@@ -1,4 +1,4 @@
-import { groceryListText, groupGroceries } from "@companion/core";
+import { groceryListText, groupGroceries } from "@companion/core/grocery";
 import { t } from "i18next";
 import { groceryItems } from "../../state/groceries.js";
 import { shareText } from "../../state/shareText.js";

@@ -1,4 +1,4 @@
-import { homeTip } from "@companion/core";
+import { homeTip } from "@companion/core/recipes/guidance";
 import { getDayOfYear } from "date-fns/getDayOfYear";
 import { useTranslation } from "react-i18next";
 import { MenuGroup } from "../../components/MenuGroup.js";

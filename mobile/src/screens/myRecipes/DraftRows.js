@@ -1,4 +1,4 @@
-import { MAX_INGREDIENT_LINES, MAX_ROW_LENGTH } from "@companion/core";
+import { MAX_INGREDIENT_LINES, MAX_ROW_LENGTH } from "@companion/core/recipes/drafts";
 import { memo } from "react";
 import { useController, useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { IMPORT_STAGES } from "@companion/core";
+import { IMPORT_STAGES } from "@companion/core/recipes/drafts";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { Card } from "../../components/Card.js";

@@ -1,4 +1,5 @@
-import { FREE_LIMITS, importLinkSchema } from "@companion/core";
+import { FREE_LIMITS } from "@companion/core/premium";
+import { importLinkSchema } from "@companion/core/recipes/drafts";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { Button } from "../../components/Button.js";

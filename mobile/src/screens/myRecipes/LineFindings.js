@@ -1,4 +1,4 @@
-import { answeredRow } from "@companion/core";
+import { answeredRow } from "@companion/core/recipes/drafts";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge.js";
 import { Chip } from "../../components/Chip.js";

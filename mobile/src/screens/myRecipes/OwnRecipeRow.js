@@ -1,4 +1,5 @@
-import { checkDraft, recipeFormValues, withFlags } from "@companion/core";
+import { checkDraft, recipeFormValues } from "@companion/core/recipes/drafts";
+import { withFlags } from "@companion/core/recipes/guidance";
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,8 @@
-import { draftRecipe, MAX_RECIPE_TEXT_LENGTH, pastedRecipeSchema } from "@companion/core";
+import {
+  draftRecipe,
+  MAX_RECIPE_TEXT_LENGTH,
+  pastedRecipeSchema,
+} from "@companion/core/recipes/drafts";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { FormField } from "../../components/forms/FormField.js";

@@ -1,4 +1,4 @@
-import { checkDraft, recipeFormSchema, recipeFormValues } from "@companion/core";
+import { checkDraft, recipeFormSchema, recipeFormValues } from "@companion/core/recipes/drafts";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,5 @@
-import { DIFFICULTIES, MAX_RECIPE_TITLE, MAX_STATED_SERVINGS, MEALS } from "@companion/core";
+import { MAX_RECIPE_TITLE, MAX_STATED_SERVINGS } from "@companion/core/recipes/drafts";
+import { DIFFICULTIES, MEALS } from "@companion/core/recipes/finding";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { FormChips } from "../../components/forms/FormChips.js";

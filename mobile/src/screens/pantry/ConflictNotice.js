@@ -1,4 +1,4 @@
-import { swapsFor } from "@companion/core";
+import { swapsFor } from "@companion/core/diet/swaps";
 import { useTranslation } from "react-i18next";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";

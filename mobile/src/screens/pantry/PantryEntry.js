@@ -1,4 +1,5 @@
-import { commonPantryItems, suggestFoods } from "@companion/core";
+import { suggestFoods } from "@companion/core/foods";
+import { commonPantryItems } from "@companion/core/pantry";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { Chip } from "../../components/Chip.js";

@@ -1,4 +1,5 @@
-import { FOOD_CATEGORIES, MAX_PANTRY_NAME, pantryItemSchema } from "@companion/core";
+import { FOOD_CATEGORIES } from "@companion/core/foods";
+import { MAX_PANTRY_NAME, pantryItemSchema } from "@companion/core/pantry";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

@@ -1,4 +1,4 @@
-import { advisePantryItem } from "@companion/core";
+import { advisePantryItem } from "@companion/core/pantry";
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,5 @@
-import { advisePantryItem, FOOD_CATEGORIES, searchPantry } from "@companion/core";
+import { FOOD_CATEGORIES } from "@companion/core/foods";
+import { advisePantryItem, searchPantry } from "@companion/core/pantry";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

@@ -1,4 +1,4 @@
-import { MAX_PANTRY_NAME, MAX_PANTRY_PASTE, parsePantryEntry } from "@companion/core";
+import { MAX_PANTRY_NAME, MAX_PANTRY_PASTE, parsePantryEntry } from "@companion/core/pantry";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addToPantry, pantry } from "../../state/pantry.js";

@@ -1,4 +1,4 @@
-import { FREE_LIMITS, PLANS, TRIAL_DAYS } from "@companion/core";
+import { FREE_LIMITS, PLANS, TRIAL_DAYS } from "@companion/core/premium";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";

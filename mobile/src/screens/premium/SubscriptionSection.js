@@ -1,4 +1,4 @@
-import { TRIAL_DAYS } from "@companion/core";
+import { TRIAL_DAYS } from "@companion/core/premium";
 import { useNavigation } from "@react-navigation/native";
 import { t } from "i18next";
 import { MenuGroup } from "../../components/MenuGroup.js";

@@ -1,4 +1,4 @@
-import { kitchenTips } from "@companion/core";
+import { kitchenTips } from "@companion/core/recipes/guidance";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";

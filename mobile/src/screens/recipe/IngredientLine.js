@@ -1,4 +1,4 @@
-import { scaledAmount, scaledName } from "@companion/core";
+import { scaledAmount, scaledName } from "@companion/core/recipes/lines";
 import { t } from "i18next";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import { MAX_SERVINGS, MIN_SERVINGS } from "@companion/core";
+import { MAX_SERVINGS, MIN_SERVINGS } from "@companion/core/recipes/lines";
 import { useTranslation } from "react-i18next";
 import { MenuGroup } from "../../components/MenuGroup.js";
 import { MenuRow } from "../../components/MenuRow.js";

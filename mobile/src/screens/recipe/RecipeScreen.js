@@ -1,4 +1,4 @@
-import { reviewRecipe } from "@companion/core";
+import { reviewRecipe } from "@companion/core/recipes/guidance";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Disclaimer } from "../../components/diet/Disclaimer.js";

@@ -1,4 +1,4 @@
-import { strictnessRank } from "../diet/strictness.js";
+import { strictnessRank } from "./strictness.js";
 
 /** The ratings, kindest first. */
 export const MENU_RATINGS = ["safer", "ask", "avoid"];
