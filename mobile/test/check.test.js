@@ -60,6 +60,19 @@ test("a product that isn't found is Unknown, and leads to pasting its label", as
   expect(screen.getByText(/^At Moderate: read the pack/)).toBeOnTheScreen();
 });
 
+test("asking whether a food is gluten-free doesn't clear it", async () => {
+  await openCheck();
+  await search("soy sauce gluten free");
+  expect(screen.getByRole("heading", { name: "Likely gluten" })).toBeOnTheScreen();
+  expect(screen.queryByText(ALL_CLEAR)).toBeNull();
+});
+
+test("an unread ingredient leaves dairy not checked", async () => {
+  await openCheck({ dairyFree: true });
+  await search("rice, sugar, dates, cocoa, honey, figs, limes, salt, zorblax");
+  expect(screen.getByText("Dairy not checked")).toBeOnTheScreen();
+});
+
 test("offline, lookup says so, and goes ahead once the connection is back", async () => {
   device.setOnline(false);
   await openCheck();

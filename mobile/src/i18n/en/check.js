@@ -15,6 +15,8 @@ export default {
     "ghee",
   ],
   didYouMean: "Did you mean",
+  unknownName:
+    "“{{name}}” isn't an ingredient that we know, so it hasn't been checked for gluten or dairy. Read the pack or ask the maker.",
   label: {
     field: "Label text",
     hint: "Include any “Contains” or “May contain” lines. Reads English, French, German, Spanish, Italian and Norwegian, offline.",

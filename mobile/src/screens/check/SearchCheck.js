@@ -1,4 +1,4 @@
-import { barcodeSchema, MAX_PRODUCT_SEARCH, MIN_PRODUCT_SEARCH } from "@companion/core/products";
+import { readLookup } from "@companion/core/products";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
@@ -10,8 +10,6 @@ import { BarcodeAnswer } from "./BarcodeAnswer.js";
 import { IngredientAnswer } from "./IngredientAnswer.js";
 import { NameChips } from "./NameChips.js";
 import { ProductMatches } from "./ProductMatches.js";
-
-const ONLY_DIGITS = /^[\d\s-]+$/;
 
 export function SearchCheck({ text, onChangeText }) {
   const { t } = useTranslation();
@@ -46,20 +44,14 @@ function Start({ onChoose }) {
 
 function Answer({ typed, onChoose }) {
   const { t } = useTranslation();
-  if (ONLY_DIGITS.test(typed)) {
-    const { data: barcode } = barcodeSchema.safeParse(typed);
-    return barcode ? (
-      <BarcodeAnswer barcode={barcode} />
-    ) : (
-      <Notice tone="quiet" text={t("products.barcodeLength")} />
-    );
-  }
-  const isPastedLabel = typed.length > MAX_PRODUCT_SEARCH;
-  if (isPastedLabel) return <LabelVerdict product={{ ingredientsText: typed }} />;
+  const { kind, barcode, name, q } = readLookup(typed);
+  if (barcode) return <BarcodeAnswer barcode={barcode} />;
+  if (kind === "barcode") return <Notice tone="quiet" text={t("products.barcodeLength")} />;
+  if (kind === "label") return <LabelVerdict product={{ ingredientsText: typed }} />;
   return (
     <>
-      <IngredientAnswer name={typed} onChoose={onChoose} />
-      {typed.length >= MIN_PRODUCT_SEARCH && <ProductMatches q={typed} />}
+      <IngredientAnswer name={name} onChoose={onChoose} />
+      {q !== undefined && <ProductMatches q={q} />}
     </>
   );
 }
