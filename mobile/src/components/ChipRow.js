@@ -20,5 +20,5 @@ export function ChipRow({ wrap, children }) {
 const styles = StyleSheet.create({
   wrapped: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
-  line: { gap: space.sm, paddingHorizontal: space.md },
+  line: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
 });

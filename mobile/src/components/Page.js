@@ -14,7 +14,7 @@ export function Page({ title, showsDiet, actions, header, banner, footer, holdsL
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {header ?? <TopBar title={title} showsDiet={showsDiet} actions={actions} />}
-      {banner}
+      {banner && <View style={styles.banner}>{banner}</View>}
       {holdsList ? (
         <View style={styles.body}>{children}</View>
       ) : (
@@ -29,6 +29,7 @@ export function Page({ title, showsDiet, actions, header, banner, footer, holdsL
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
+  banner: { paddingHorizontal: space.md, paddingVertical: space.sm },
   body: { flex: 1 },
   content: { gap: space.md, padding: space.md },
   footer: {

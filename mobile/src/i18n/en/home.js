@@ -7,6 +7,7 @@ export default {
   matching_zero: "Cook with what you have",
   matching_one: "1 recipe uses your pantry",
   matching_other: "{{count}} recipes use your pantry",
-  pantryPrompt: "Tell us what you have, and we'll find dinner.",
+  pantryPrompt: "We'll find dinner in what you have",
+  import: { label: "Import a recipe", detail: "Any link, converted for your diet" },
   tip: "Today's tip",
 };

@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useRecipeSearch } from "../../state/useRecipeSearch.js";
-import { Choices } from "./ChoiceChips.js";
+import { Choices } from "./ChoiceGroup.js";
 import { countNarrowing, filterChoices, NO_FILTERS } from "./filterChoices.js";
 import { FilterSheet } from "./FilterSheet.js";
 import { Results } from "./Results.js";

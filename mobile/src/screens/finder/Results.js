@@ -1,14 +1,17 @@
 import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Stack } from "../../components/Layout.js";
 import { PageList } from "../../components/PageList.js";
 import { Text } from "../../components/Text.js";
 import { space } from "../../theme/index.js";
-import { ChoiceChips } from "./ChoiceChips.js";
+import { ChoiceStrip } from "./ChoiceStrip.js";
 import { MatchCard } from "./MatchCard.js";
 import { NoMatches } from "./NoMatches.js";
 
-/** The list, under its chips. `link` sits beside the count, and `Extra` above the first recipe. */
+const STRIPS = [["time"], ["difficulty", "pantry", "saved"]];
+
+/** The list, under its filters. `link` sits beside the count, and `Extra` above the first recipe. */
 export const Results = memo(function Results({
   search,
   filters,
@@ -37,8 +40,11 @@ export const Results = memo(function Results({
 
   const bar = (
     <View>
-      <ChoiceChips groups={["time"]} />
-      <ChoiceChips groups={["difficulty", "pantry", "saved"]} />
+      <Stack gap="sm">
+        {STRIPS.map((groups) => (
+          <ChoiceStrip key={groups[0]} groups={groups} />
+        ))}
+      </Stack>
       <View style={styles.summary}>
         <Text variant="small" tone="quiet" aria-live="polite" fill>
           <Text variant="emphasis">{t("recipes.count", { count: counts.total })}</Text>

@@ -40,7 +40,7 @@ const Shopping = memo(function Shopping({ rows, navigation }) {
   const countChecked = (some) => some.filter((row) => row.checked).length;
 
   const banner = groups.length > 1 && (
-    <Stack role="radiogroup" aria-label={t("grocery.stores.title")} style={styles.banner}>
+    <Stack role="radiogroup" aria-label={t("grocery.stores.title")}>
       <ChipRow>
         {[{ id: EVERY_STORE, title: t("grocery.shopping.allStores") }, ...groups].map((group) => (
           <Chip
@@ -83,7 +83,6 @@ const Shopping = memo(function Shopping({ rows, navigation }) {
 });
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.md, paddingTop: space.sm },
   card: { marginBottom: space.sm },
   row: { padding: space.gap },
 });

@@ -29,6 +29,12 @@ export function HomeScreen({ navigation }) {
           detail={count ? t("pantry.count", { count }) : t("home.pantryPrompt")}
           onPress={() => navigation.navigate("Pantry")}
         />
+        <MenuRow
+          icon="link"
+          label={t("home.import.label")}
+          detail={t("home.import.detail")}
+          onPress={() => navigation.navigate("ImportRecipe")}
+        />
       </MenuGroup>
       <Tiles />
       <Notice

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";
-import { space } from "../../theme/index.js";
 
 export function DraftSummary({ check: { swappedCount, questionCount } }) {
   const { t } = useTranslation();
@@ -24,16 +22,6 @@ export function DraftSummary({ check: { swappedCount, questionCount } }) {
 export function MisfitBanner({ count }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.banner}>
-      <Notice
-        role="alert"
-        {...ADVICE_LOOKS.avoid}
-        title={t("myRecipes.editor.misfits", { count })}
-      />
-    </View>
+    <Notice role="alert" {...ADVICE_LOOKS.avoid} title={t("myRecipes.editor.misfits", { count })} />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.md, paddingVertical: space.sm },
-});

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Notice } from "../../components/Notice.js";
 import { useProfile } from "../../state/profile.js";
 import { dairyFreeVersionOf } from "../../state/recipes.js";
-import { space } from "../../theme/index.js";
 
 const MOST_NAMES = 3;
 
@@ -27,28 +25,24 @@ export function FitBanner({ recipe, review }) {
   const names = blocking.slice(0, MOST_NAMES).map(({ name }) => name);
   const dairyFreeVersion = concerns.includes("dairy") && dairyFreeVersionOf(recipe);
   return (
-    <View style={styles.frame}>
-      <Notice
-        role="alert"
-        tone="red"
-        icon="circle-x"
-        title={t(`recipe.misfit.${concerns.length === 1 ? concerns[0] : "both"}`, {
-          level: t(`diet.levels.${strictness}.name`),
-        })}
-        text={t("recipe.misfit.because", {
-          names: names.join(", "),
-          count: blocking.length - names.length,
-        })}
-      >
-        {dairyFreeVersion && (
-          <Button
-            label={t("recipe.misfit.openDairyFree")}
-            onPress={() => navigation.setParams({ recipeId: dairyFreeVersion.id })}
-          />
-        )}
-      </Notice>
-    </View>
+    <Notice
+      role="alert"
+      tone="red"
+      icon="circle-x"
+      title={t(`recipe.misfit.${concerns.length === 1 ? concerns[0] : "both"}`, {
+        level: t(`diet.levels.${strictness}.name`),
+      })}
+      text={t("recipe.misfit.because", {
+        names: names.join(", "),
+        count: blocking.length - names.length,
+      })}
+    >
+      {dairyFreeVersion && (
+        <Button
+          label={t("recipe.misfit.openDairyFree")}
+          onPress={() => navigation.setParams({ recipeId: dairyFreeVersion.id })}
+        />
+      )}
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({ frame: { paddingHorizontal: space.md, paddingTop: space.sm } });

@@ -1,14 +1,12 @@
 import { createContext, memo, useContext } from "react";
-import { Chip } from "../../components/Chip.js";
-import { ChipRow } from "../../components/ChipRow.js";
 import { countFor, isChosen, withTapped } from "./filterChoices.js";
 
-/** Through this, a tap reaches the chips without drawing the list around them again. */
+/** Through this, a tap reaches the choices without drawing the list around them again. */
 export const Choices = createContext(null);
 
-const ChoiceChip = memo(function ChoiceChip({ choice, setFilters, ...state }) {
+const Choice = memo(function Choice({ Control, choice, setFilters, ...state }) {
   return (
-    <Chip
+    <Control
       {...state}
       role={choice.filter === "sort" ? "radio" : "checkbox"}
       label={choice.label}
@@ -17,21 +15,13 @@ const ChoiceChip = memo(function ChoiceChip({ choice, setFilters, ...state }) {
   );
 });
 
-export function ChoiceChips({ groups, wrap }) {
-  return (
-    <ChipRow wrap={wrap}>
-      {groups.map((group) => (
-        <Group key={group} group={group} />
-      ))}
-    </ChipRow>
-  );
-}
-
-function Group({ group }) {
+/** A `Control` for each choice of one filter, with its state and its count. */
+export function ChoiceGroup({ group, Control }) {
   const { choices, filters, counts, setFilters } = useContext(Choices);
   return choices[group].map((choice) => (
-    <ChoiceChip
+    <Choice
       key={choice.label}
+      Control={Control}
       choice={choice}
       checked={isChosen(filters, choice)}
       count={countFor(counts, choice)}
