@@ -17,7 +17,9 @@ export const entrySchema = z
     summary: words,
     meals: z.array(z.enum(MEALS)).min(1),
     cuisine: words,
-    art: z.string().refine((name) => ART.has(name), "not a food picture's name"),
+    art: z
+      .string()
+      .refine((art) => art.split(" ").every((name) => ART.has(name)), "not a food picture's name"),
     servings: z.number().int().min(1).max(24),
     prep: minutes.min(1),
     cook: minutes,
