@@ -1,7 +1,8 @@
 import { tokenize } from "../foods/tokenize.js";
 import { reviewRecipe } from "../recipes/guidance/reviewRecipe.js";
 import { multiplyAmount } from "../recipes/lines/scale.js";
-import { choicesOf, noteMatters } from "./foodOfRow.js";
+import { choicesOf } from "./foodOfRow.js";
+import { noteForShop } from "./noteForShop.js";
 import { sharesFor, sharesOf, sourcesOf, withShares } from "./shares.js";
 
 // Forms that a cook can swap but a shopper can't add up: canned salmon and salmon fillets.
@@ -53,7 +54,7 @@ export function missingGroceries(recipe, { servings, profile, pantry }) {
     .lines.filter(({ status }) => status === "missing")
     .map(({ ingredient: line }) =>
       groceryRowFor(
-        { ...multiplyAmount(line, factor), note: noteMatters(line) ? line.note : null },
+        { ...multiplyAmount(line, factor), note: noteForShop(line) },
         { recipeId: recipe.id, recipeTitle: recipe.title },
       ),
     );

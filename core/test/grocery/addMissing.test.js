@@ -21,7 +21,20 @@ test("a pantry item that conflicts with the diet supplies nothing", () => {
 
 test("200 g of rice for 4 is 300 g for 6", () => {
   const rows = wantedBy("A", ["200 g rice", "1 egg", "parsley"], { servings: 6 });
-  assert.deepEqual(linesOf(rows), ["300 g rice", "1½ eggs", "parsley"]);
+  assert.deepEqual(linesOf(rows), ["300 g rice", "2 eggs", "parsley"]);
+});
+
+test("whole things are rounded up once, in their total", () => {
+  const list = listOf(wantedBy("A", ["½ onion", "1¼ cans chickpeas"]), wantedBy("B", ["½ onion"]));
+  assert.deepEqual(linesOf(list), ["1 onion", "2 cans chickpeas"]);
+  assert.deepEqual(linesOf(typed("½ watermelon")), ["½ watermelon"]);
+});
+
+test("a note keeps what to buy, and drops how to prepare it", () => {
+  const rows = wantedBy("A", ["500 g chicken, boneless thighs, cut into chunks", "1 onion, diced"]);
+  assert.deepEqual(linesOf(rows), ["500 g chicken, boneless thighs", "1 onion"]);
+  const denial = wantedBy("A", ["200 g rice, no wheat, barley or rye variety"]);
+  assert.deepEqual(linesOf(denial), ["200 g rice"]);
 });
 
 test("a second recipe joins the row: the total shows by store, and the shares by recipe", () => {
