@@ -68,6 +68,24 @@ test("filters and the scroll position survive opening a recipe", async (t) => {
   await app.see(`${count} recipes`);
 });
 
+test("results are still drawn after a recipe is opened in the middle of a scroll", async (t) => {
+  const app = await openApp(t);
+  await app.tap("Recipes", "tab");
+  const cards = app.page.getByTestId("recipe-card");
+  await cards.first().hover();
+  const [firstTitle] = await shownTitles(app);
+  await app.page.mouse.wheel(0, 3000);
+  await app.seeNo(firstTitle);
+  await app.page.mouse.wheel(0, 10);
+  await cards.first().dispatchEvent("click");
+  await app.tap("More servings");
+  await app.page.waitForTimeout(200);
+  await app.tap("Back");
+  await app.page.waitForFunction(() =>
+    [400, 420].some((y) => document.elementFromPoint(200, y).closest("[data-testid=recipe-card]")),
+  );
+});
+
 test("a change of level or dairy reaches Recipes, an open recipe, Pantry and Check", async (t) => {
   const app = await openApp(t, { profile: { strictness: "relaxed" }, expectedProblems: /404/ });
   await app.addToPantry("regular oats, milk");

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue, useImperativeHandle, useLayoutEffect, useMemo, useRef } from "react";
 import { space } from "../theme/index.js";
+import { resyncScroll } from "./resyncScroll";
 import { useBottomSpace } from "./useBottomSpace.js";
 
 // These lists are re-sorted and filtered; holding one row in place would scroll past the best ones.
@@ -10,13 +11,18 @@ const DRAW_DISTANCE = 120;
 const NO_ROWS = { data: [], ListEmptyComponent: null, ListFooterComponent: null };
 
 /** A long list with the page's gutters. It takes FlashList's props. */
-export function PageList(props) {
+export function PageList({ ref, ...props }) {
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
+  // This also runs each time that a covered screen shows again.
+  useLayoutEffect(() => resyncScroll(list.current), []);
   // A new screen answers its tap with its frame, and its rows follow.
   const isFirstFrame = useDeferredValue(false, true);
   const paddingBottom = useBottomSpace();
   const gutters = useMemo(() => ({ paddingHorizontal: space.md, paddingBottom }), [paddingBottom]);
   return (
     <FlashList
+      ref={list}
       keyboardShouldPersistTaps="handled"
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_ANCHOR}

@@ -1,0 +1,2 @@
+/** A phone keeps a covered list's position by itself. */
+export function resyncScroll() {}
