@@ -67,6 +67,14 @@ test("asking whether a food is gluten-free doesn't clear it", async () => {
   expect(screen.queryByText(ALL_CLEAR)).toBeNull();
 });
 
+test("a typo is Unknown, with the likely food one tap away", async () => {
+  await openCheck();
+  await search("flor");
+  expect(screen.getByText("Unknown")).toBeOnTheScreen();
+  await tap("flour");
+  expect(screen.getByRole("heading", { name: "Likely gluten" })).toBeOnTheScreen();
+});
+
 test("an unread ingredient leaves dairy not checked", async () => {
   await openCheck({ dairyFree: true });
   await search("rice, sugar, dates, cocoa, honey, figs, limes, salt, zorblax");

@@ -51,6 +51,12 @@ test("a typed pantry ranks recipes, and is still there after a restart", async (
   expect(screen.getAllByTestId("recipe-card")[0]).toHaveTextContent(/Ready now/);
 });
 
+test("a line that isn't counted as missing says that it is optional", async () => {
+  await openApp();
+  await openRecipe("Egg fried rice");
+  expect(screen.getByRole("button", { name: /scallions/ })).toHaveTextContent(/Optional/);
+});
+
 test("a chip's count is what it gives, and a dead end offers a way out", async () => {
   await openApp();
   await tap("Recipes", "tab");

@@ -110,8 +110,8 @@ export default {
   },
   questions: {
     labelled: {
-      gluten: "Is your {{name}} labelled gluten-free?",
-      dairy: "Is your {{name}} labelled dairy-free?",
+      gluten: "Is your pack of {{name}} labelled gluten-free?",
+      dairy: "Is your pack of {{name}} labelled dairy-free?",
     },
     unknown: {
       gluten: "We don't know “{{name}}”. Is it gluten-free?",

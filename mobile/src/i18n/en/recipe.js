@@ -20,6 +20,7 @@ export default {
   scaledNote:
     "Pan sizes and times in the method are for {{count}}, so go by the signs that it is done.",
   lineHint: "Shows the advice for this ingredient",
+  optional: "Optional",
   inPantry: "In your pantry: {{name}}",
   checkYours: "Check yours is labelled",
   swappedFrom: "Instead of {{name}}",

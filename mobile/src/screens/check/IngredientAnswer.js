@@ -14,7 +14,10 @@ const MOST_SUGGESTIONS = 4;
 
 function namesLike(typed) {
   const completions = suggestFoods(typed, MOST_SUGGESTIONS).map((suggestion) => suggestion.name);
-  return completions.length ? completions : suggestSpellings(typed, MOST_SUGGESTIONS);
+  if (completions.length === MOST_SUGGESTIONS) return completions;
+  return [
+    ...new Set([...completions, ...suggestSpellings(typed, MOST_SUGGESTIONS - completions.length)]),
+  ];
 }
 
 function recipesInsteadOf(name, profile) {

@@ -18,6 +18,7 @@ const BADGED_ADVICE = ["avoid", "check_label", "not_checked"];
 
 function remarksOn({ ingredient, metBy, checkLabel }) {
   return [
+    ingredient.optional && { tone: "quiet", text: t("recipe.optional") },
     metBy && { tone: "green", text: t("recipe.inPantry", { name: metBy.name }) },
     checkLabel && { tone: "amber", text: t("recipe.checkYours") },
     ingredient.substitutedFrom && {
