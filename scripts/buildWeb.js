@@ -1,7 +1,7 @@
 // Also npm's "prepare" step, so that a packed or git install carries the built app.
 import { join } from "node:path";
 import { precompress } from "./support/precompress.js";
-import { EXPO, EXPO_ENV, MOBILE, run } from "./support/run.js";
+import { EXPO, EXPO_ENV, MOBILE, run, TO_STDERR } from "./support/run.js";
 import { whenChanged } from "./support/whenChanged.js";
 
 const APP_FILES = [
@@ -30,12 +30,7 @@ if (!process.env.SKIP_WEB_BUILD) {
     run(
       "Building the web app (about a minute the first time)",
       [EXPO, "export", "--platform", "web"],
-      {
-        cwd: MOBILE,
-        env: EXPO_ENV,
-        // `npm pack` keeps standard output for the name of its file.
-        stdio: ["ignore", process.stderr, process.stderr],
-      },
+      { cwd: MOBILE, env: EXPO_ENV, stdio: TO_STDERR },
     );
     precompress(join(MOBILE, "dist"));
   });
