@@ -28,7 +28,7 @@ reads("a pack gives one item, however its name is laid out", {
   "ORGANIC / COCONUT / Milk": "coconut milk",
   "TOMATO / KETCHUP / ZORB": "ketchup",
   "STRAWBERRY / Yogurt": "strawberry yogurt",
-  "DICED TOMATOES / in tomato juice": "tomato",
+  "DICED TOMATOES / in tomato juice": "canned tomatoes",
   "TUNA / in olive oil": "tuna",
   "SOUR CREAM & ONION / CHIPS": "sour cream & onion chips",
   PEANUTBUTTER: "peanut butter",
