@@ -1,6 +1,5 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Bell from "lucide-react-native/icons/bell";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Calendar from "lucide-react-native/icons/calendar";
@@ -15,12 +14,10 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
 import CircleX from "lucide-react-native/icons/circle-x";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import Clock from "lucide-react-native/icons/clock";
 import CookingPot from "lucide-react-native/icons/cooking-pot";
 import Crown from "lucide-react-native/icons/crown";
 import Download from "lucide-react-native/icons/download";
 import ExternalLink from "lucide-react-native/icons/external-link";
-import FileText from "lucide-react-native/icons/file-text";
 import Gauge from "lucide-react-native/icons/gauge";
 import Heart from "lucide-react-native/icons/heart";
 import House from "lucide-react-native/icons/house";
@@ -61,7 +58,6 @@ import X from "lucide-react-native/icons/x";
 export const iconDrawings = {
   "arrow-left": ArrowLeft,
   "arrow-left-right": ArrowLeftRight,
-  "arrow-up-down": ArrowUpDown,
   bell: Bell,
   "book-open": BookOpen,
   calendar: Calendar,
@@ -76,12 +72,10 @@ export const iconDrawings = {
   "circle-question-mark": CircleQuestionMark,
   "circle-x": CircleX,
   "clipboard-paste": ClipboardPaste,
-  clock: Clock,
   "cooking-pot": CookingPot,
   crown: Crown,
   download: Download,
   "external-link": ExternalLink,
-  "file-text": FileText,
   gauge: Gauge,
   heart: Heart,
   house: House,
