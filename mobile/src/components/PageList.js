@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useImperativeHandle, useLayoutEffect, useMemo, useRef } from "react";
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef } from "react";
 import { space } from "../theme/index.js";
+import { useIsFirstFrame } from "./AfterFirstFrame.js";
 import { resyncScroll } from "./resyncScroll";
 import { useBottomSpace } from "./useBottomSpace.js";
 
@@ -16,8 +17,7 @@ export function PageList({ ref, ...props }) {
   useImperativeHandle(ref, () => list.current);
   // This also runs each time that a covered screen shows again.
   useLayoutEffect(() => resyncScroll(list.current), []);
-  // A new screen answers its tap with its frame, and its rows follow.
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
   const paddingBottom = useBottomSpace();
   const gutters = useMemo(() => ({ paddingHorizontal: space.md, paddingBottom }), [paddingBottom]);
   return (

@@ -1,6 +1,7 @@
 import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AfterFirstFrame } from "../../components/AfterFirstFrame.js";
 import { Stack } from "../../components/Layout.js";
 import { PageList } from "../../components/PageList.js";
 import { Text } from "../../components/Text.js";
@@ -53,7 +54,9 @@ export const Results = memo(function Results({
         </Text>
         {link}
       </View>
-      {Extra && results.length > 0 && <Extra index={index} query={query} />}
+      <AfterFirstFrame>
+        {Extra && results.length > 0 && <Extra index={index} query={query} />}
+      </AfterFirstFrame>
     </View>
   );
 

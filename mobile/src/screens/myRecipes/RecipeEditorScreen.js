@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { AfterFirstFrame } from "../../components/AfterFirstFrame.js";
 import { Button } from "../../components/Button.js";
 import { Disclaimer } from "../../components/diet/Disclaimer.js";
 import { useScreenForm } from "../../components/forms/useScreenForm.js";
@@ -84,9 +85,11 @@ export function RecipeEditorScreen({ navigation, route }) {
       {isConvertedDraft && <DraftSummary check={check} />}
       <TitleFields control={control} yieldText={recipe.baseServings ? null : recipe.yieldText} />
       <DraftRows {...form} list="ingredients" checks={check.ingredients} Findings={LineFindings} />
-      <DraftRows {...form} list="steps" checks={check.steps} Findings={StepFindings} />
-      <FilterFields control={control} />
-      <Disclaimer />
+      <AfterFirstFrame>
+        <DraftRows {...form} list="steps" checks={check.steps} Findings={StepFindings} />
+        <FilterFields control={control} />
+        <Disclaimer />
+      </AfterFirstFrame>
     </Page>
   );
 }
