@@ -1,3 +1,5 @@
+import { catalogRecipes } from "@companion/core/recipes/catalog";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 import { DisclaimerPoints } from "../../components/diet/DisclaimerPoints.js";
@@ -7,8 +9,15 @@ import { acceptDisclaimer } from "../../state/profile.js";
 import { radius } from "../../theme/index.js";
 import { StepPage } from "./StepPage.js";
 
+const AFTER_PAINT_MS = 300;
+
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
+  // The next step counts recipes, so the catalog is read while the user reads this one.
+  useEffect(() => {
+    const timer = setTimeout(catalogRecipes, AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   async function acknowledge() {
     if (await acceptDisclaimer()) navigation.navigate("LevelStep");
