@@ -36,11 +36,12 @@ function inWholeThings(total) {
 
 /** What the shares add up to. Cans of different sizes stay apart, as unlike units do. */
 export function totalsOf(shares) {
+  const isTyped = areTyped(shares);
   const sizes = [...new Set(shares.map((share) => share.packSize))];
   const totals = sizes.flatMap((packSize) => {
     const ofSize = shares.filter((share) => share.packSize === packSize);
     return addAmounts(ofSize).map((total) => ({
-      ...(areTyped(shares) ? total : inWholeThings(total)),
+      ...(isTyped ? total : inWholeThings(total)),
       packSize,
     }));
   });
@@ -50,10 +51,10 @@ export function totalsOf(shares) {
 
 /** "500 g" or "200 g + 1 cup". Amounts that the user typed are never rounded. */
 export function amountText(shares) {
+  const isTyped = areTyped(shares);
   return totalsOf(shares)
     .map((total) => {
-      const isExact =
-        areTyped(shares) || (SOLD_IN_DECIMALS.includes(total.unit) && total.quantity > 1);
+      const isExact = isTyped || (SOLD_IN_DECIMALS.includes(total.unit) && total.quantity > 1);
       const text = isExact ? exactAmount(total) : formatAmount(total);
       return total.packSize ? `${text} (${total.packSize})` : text;
     })
