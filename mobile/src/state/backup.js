@@ -1,6 +1,7 @@
 import { MAX_EXPORT_MEGABYTES, readExport, writeExport } from "@companion/core/backup";
 import { formatISO } from "date-fns/formatISO";
 import { t } from "i18next";
+import { describeDairySetting, describeLevel } from "../i18n/dietWording.js";
 import { offerFile, pickFile } from "../services/files";
 import { confirmLoss } from "./dialog.js";
 import { rescheduleReminders } from "./reminders.js";
@@ -38,8 +39,8 @@ export async function restoreData() {
   const { exportedAt, profile, importsSaved, rows } = data;
   const isAgreed = await confirmLoss("settings.restore", {
     date: new Date(exportedAt),
-    level: t(`diet.levels.${profile.strictness}.name`),
-    dairy: t(profile.dairyFree ? "diet.dairyFree" : "diet.withDairy").toLowerCase(),
+    level: describeLevel(profile),
+    dairy: describeDairySetting(profile).toLowerCase(),
   });
   if (!isAgreed || !(await replaceRows(rows)) || !(await settings.profile.update(profile))) return;
   // An old export doesn't hand back free imports.

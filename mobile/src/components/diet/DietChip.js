@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { describeDairySetting, describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { radius, space, themedStyles } from "../../theme/index.js";
 import { Button } from "../Button.js";
@@ -18,8 +19,8 @@ export function DietChip() {
   const { strictness, dairyFree } = useProfile();
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
-  const level = t(`diet.levels.${strictness}.name`);
-  const dairy = t(dairyFree ? "diet.dairyFree" : "diet.withDairy");
+  const level = describeLevel({ strictness });
+  const dairy = describeDairySetting({ dairyFree });
   return (
     <>
       <Tappable

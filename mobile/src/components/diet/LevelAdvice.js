@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { Text } from "../Text.js";
 
@@ -8,9 +9,7 @@ export function LevelAdvice({ advice }) {
   const { strictness, reason } = useProfile();
   return (
     <Text centred>
-      <Text variant="emphasis">
-        {t("diet.atLevel", { level: t(`diet.levels.${strictness}.name`) })}
-      </Text>{" "}
+      <Text variant="emphasis">{t("diet.atLevel", { level: describeLevel({ strictness }) })}</Text>{" "}
       {t(`diet.advice.${advice}.action`, { context: reason })}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { adviceFor, menuRatingFor, STRICTNESS_LEVELS } from "@companion/core/diet";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { radius, space, themedStyles } from "../../theme/index.js";
 import { Card } from "../Card.js";
@@ -31,7 +32,7 @@ export function LevelComparison() {
             {STRICTNESS_LEVELS.map((level) => (
               <View key={level} style={[styles.cell, level === strictness && styles.chosen]}>
                 <Text variant="caption" tone="quiet">
-                  {t(`diet.levels.${level}.name`)}
+                  {describeLevel({ strictness: level })}
                 </Text>
                 <Text variant="label" tone={ADVICE_LOOKS[adviceAt(level)].tone}>
                   {t(`diet.advice.${adviceAt(level)}.short`)}

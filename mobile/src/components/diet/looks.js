@@ -22,3 +22,7 @@ export const DAIRY_LOOKS = {
   unknown: UNKNOWN,
   none_found: CLEAR,
 };
+
+/** Dairy is a warning only for someone who avoids it. */
+export const dairyLookFor = (dairy, { dairyFree }) =>
+  dairyFree ? DAIRY_LOOKS[dairy] : { tone: "quiet", icon: "milk" };

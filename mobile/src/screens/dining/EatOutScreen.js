@@ -12,12 +12,12 @@ import { MenuRow } from "../../components/MenuRow.js";
 import { Page } from "../../components/Page.js";
 import { PageList } from "../../components/PageList.js";
 import { SearchField } from "../../components/SearchField.js";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { safeSpots } from "../../state/safeSpots.js";
 import { space } from "../../theme/index.js";
 import { ChainCard } from "./ChainCard.js";
 import { useNewSpot } from "./useNewSpot.js";
-import { describeLevel } from "./wording.js";
 
 const renderChain = ({ item }) => <ChainCard restaurant={item} />;
 

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../components/Badge.js";
 import { Card } from "../../components/Card.js";
-import { ADVICE_LOOKS, DAIRY_LOOKS } from "../../components/diet/looks.js";
+import { ADVICE_LOOKS, dairyLookFor } from "../../components/diet/looks.js";
 import { Row } from "../../components/Layout.js";
 import { Text } from "../../components/Text.js";
 import { useProfile } from "../../state/profile.js";
@@ -11,7 +11,7 @@ import { space } from "../../theme/index.js";
 
 export const MenuItemCard = memo(function MenuItemCard({ item }) {
   const { name, rating, note, questions, dairy } = item;
-  const dairyLook = useProfile().dairyFree ? DAIRY_LOOKS[dairy] : { tone: "quiet", icon: "milk" };
+  const dairyLook = dairyLookFor(dairy, useProfile());
   return (
     <Card testID={`menu-item ${name}`} style={styles.card}>
       <Row wrap top>

@@ -10,6 +10,7 @@ import { ListHeading } from "../../components/ListHeading.js";
 import { Page } from "../../components/Page.js";
 import { PageList } from "../../components/PageList.js";
 import { Segments } from "../../components/Segments.js";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { space } from "../../theme/index.js";
 import { AllAvoidNotice } from "./AllAvoidNotice.js";
@@ -17,7 +18,6 @@ import { ChainFacts } from "./ChainFacts.js";
 import { MenuItemCard } from "./MenuItemCard.js";
 import { TipTopics } from "./TipTopics.js";
 import { useNewSpot } from "./useNewSpot.js";
-import { describeLevel } from "./wording.js";
 
 const VIEWS = ["menu", "tips"];
 

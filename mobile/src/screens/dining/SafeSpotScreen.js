@@ -9,6 +9,7 @@ import { FormChips } from "../../components/forms/FormChips.js";
 import { FormField } from "../../components/forms/FormField.js";
 import { useScreenForm } from "../../components/forms/useScreenForm.js";
 import { Page } from "../../components/Page.js";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { newRecord } from "../../state/createCollection.js";
 import { useProfile } from "../../state/profile.js";
 import { safeSpots, saveSafeSpot } from "../../state/safeSpots.js";
@@ -52,7 +53,7 @@ export function SafeSpotScreen({ route }) {
         label={t("dining.spots.level")}
         options={STRICTNESS_LEVELS.map((value) => ({
           value,
-          label: t(`diet.levels.${value}.name`),
+          label: describeLevel({ strictness: value }),
         }))}
       />
       <NoteField control={control} />

@@ -13,13 +13,14 @@ import { IconDisc } from "../../components/IconDisc.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { DishArt } from "../../components/recipes/DishArt.js";
 import { Text } from "../../components/Text.js";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { removeSafeSpot } from "../../state/safeSpots.js";
 import { shareText } from "../../state/shareText.js";
 import { space } from "../../theme/index.js";
 import { AllAvoidNotice } from "./AllAvoidNotice.js";
 import { Stars } from "./Stars.js";
-import { describeLevel, describeSpots } from "./wording.js";
+import { describeSpots } from "./wording.js";
 
 const PICTURE_SIZE = 48;
 

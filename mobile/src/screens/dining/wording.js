@@ -1,7 +1,6 @@
 import { MAX_SPOT_RATING } from "@companion/core/dining";
 import { t } from "i18next";
-
-export const describeLevel = ({ strictness }) => t(`diet.levels.${strictness}.name`);
+import { describeLevel } from "../../i18n/dietWording.js";
 
 export const describeOrigin = ({ country, factsDate }) =>
   t("dining.origin", { country, date: new Date(factsDate) });

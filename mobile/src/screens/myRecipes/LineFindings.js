@@ -7,6 +7,7 @@ import { DietQuestions } from "../../components/diet/DietQuestions.js";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";
 import { CatalogLink } from "../../components/recipes/CatalogLink.js";
+import { describeConflicts } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { Misfit } from "./Misfit.js";
 
@@ -15,7 +16,7 @@ const NO_ANSWERS = { glutenFree: undefined, dairyFree: undefined };
 /** What there is to say about one ingredient line: its swap, its warning, its questions. */
 export function LineFindings({ check, ...row }) {
   const { t } = useTranslation();
-  const level = t(`diet.levels.${useProfile().strictness}.name`);
+  const profile = useProfile();
   const { line, advice, conflicts, questions, swap, warning, seeRecipeId } = check;
   if (!line) return null;
   const answer = (answers) => row.onReplace(answeredRow(line, answers));
@@ -36,7 +37,7 @@ export function LineFindings({ check, ...row }) {
       {conflicts.length > 0 && (
         <Misfit
           {...row}
-          title={conflicts.map((concern) => t(`diet.conflict.${concern}`, { level })).join(" · ")}
+          title={describeConflicts(conflicts, profile)}
           swap={swap}
           warning={warning}
         >

@@ -9,6 +9,7 @@ import { Button } from "../../components/Button.js";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Row } from "../../components/Layout.js";
 import { RecipeCard } from "../../components/recipes/RecipeCard.js";
+import { describeConflicts } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { removeOwnRecipe } from "../../state/recipes.js";
 import { space } from "../../theme/index.js";
@@ -18,9 +19,8 @@ export const OwnRecipeRow = memo(function OwnRecipeRow({ stored }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const check = checkDraft(recipeFormValues(stored), profile);
-  const level = t(`diet.levels.${profile.strictness}.name`);
   const concerns = new Set(check.ingredients.flatMap((line) => line.conflicts));
-  const warnings = [...concerns].map((concern) => t(`diet.conflict.${concern}`, { level }));
+  const warnings = [...concerns].map((concern) => describeConflicts([concern], profile));
   if (warnings.length === 0 && check.misfitCount > 0) warnings.push(t("myRecipes.stepMisfit"));
   return (
     <View>

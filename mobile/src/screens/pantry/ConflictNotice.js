@@ -2,12 +2,12 @@ import { swapsFor } from "@companion/core/diet/swaps";
 import { useTranslation } from "react-i18next";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";
+import { describeConflicts } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 
 export function ConflictNotice({ name, advice }) {
   const { t } = useTranslation();
   const profile = useProfile();
-  const level = t(`diet.levels.${profile.strictness}.name`);
   const swap = swapsFor(name, profile).find((candidate) => candidate.name);
   const reasons = advice.conflicts.map((concern) =>
     concern === "gluten" ? advice.reason : advice.dairyReason,
@@ -15,9 +15,7 @@ export function ConflictNotice({ name, advice }) {
   return (
     <Notice
       {...ADVICE_LOOKS.avoid}
-      title={advice.conflicts
-        .map((concern) => t(`diet.conflict.${concern}`, { level }))
-        .join(" · ")}
+      title={describeConflicts(advice.conflicts, profile)}
       text={[...reasons, swap && t("pantry.trySwap", { name: swap.name })]
         .filter(Boolean)
         .join(" ")}

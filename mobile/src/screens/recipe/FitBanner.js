@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button.js";
 import { Notice } from "../../components/Notice.js";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { dairyFreeVersionOf } from "../../state/recipes.js";
 
@@ -30,7 +31,7 @@ export function FitBanner({ recipe, review }) {
       tone="red"
       icon="circle-x"
       title={t(`recipe.misfit.${concerns.length === 1 ? concerns[0] : "both"}`, {
-        level: t(`diet.levels.${strictness}.name`),
+        level: describeLevel({ strictness }),
       })}
       text={t("recipe.misfit.because", {
         names: names.join(", "),

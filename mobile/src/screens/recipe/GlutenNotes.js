@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Notice } from "../../components/Notice.js";
 import { Section } from "../../components/Section.js";
+import { describeLevel } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 
 /** What to watch for at the user's level: in the shop, then in the kitchen. */
@@ -22,9 +23,7 @@ export const GlutenNotes = memo(function GlutenNotes({ recipe, review }) {
   );
   const tips = kitchenTips(recipe, profile);
   return (
-    <Section
-      title={t("recipe.notes.title", { level: t(`diet.levels.${profile.strictness}.name`) })}
-    >
+    <Section title={t("recipe.notes.title", { level: describeLevel(profile) })}>
       {noted.size + inSteps.length === 0 && (
         <Notice {...ADVICE_LOOKS.fine} text={t("recipe.notes.none")} />
       )}

@@ -7,6 +7,7 @@ import { ADVICE_LOOKS } from "../../components/diet/looks.js";
 import { Row, Stack } from "../../components/Layout.js";
 import { Section } from "../../components/Section.js";
 import { Text } from "../../components/Text.js";
+import { describeConflicts } from "../../i18n/dietWording.js";
 import { useProfile } from "../../state/profile.js";
 import { radius, space, themedStyles } from "../../theme/index.js";
 
@@ -39,8 +40,7 @@ export const Method = memo(function Method({ steps, findings }) {
 
 function ConflictBadge({ name, conflicts }) {
   const { t } = useTranslation();
-  const level = t(`diet.levels.${useProfile().strictness}.name`);
-  const why = conflicts.map((concern) => t(`diet.conflict.${concern}`, { level })).join(" · ");
+  const why = describeConflicts(conflicts, useProfile());
   return <Badge {...ADVICE_LOOKS.avoid} label={t("recipe.stepConflict", { why, name })} />;
 }
 
